@@ -1,0 +1,104 @@
+import type { Day, Names, Point } from "@sorosoro/contract";
+
+/** One published version of a feed, as it is stored and loaded. Records refer to others by index. */
+export interface Edition {
+  /** The first and last service days that it covers. */
+  firstDay: Day;
+  lastDay: Day;
+  operators: Operator[];
+  poles: Pole[];
+  lines: Line[];
+  headsigns: Names[];
+  patterns: Pattern[];
+  changeRules: ChangeRule[];
+}
+
+export interface Operator {
+  id: string;
+  names: Names;
+  phone?: string;
+}
+
+/** A bus pole or a platform: the very spot where a vehicle is boarded. */
+export interface Pole extends Point {
+  id: string;
+  /** The stop's name, which is its parent's where the pole's own is only a bay. */
+  names: Names;
+  bay?: string;
+}
+
+export interface Line {
+  id: string;
+  mode: "bus" | "train";
+  /** As on the front of the vehicle. */
+  names: Names;
+  operator: number;
+}
+
+/** The bits of `Pattern.calls`. */
+export const Call = {
+  /** Anyone may board, with no booking. Never set on a pattern's last call. */
+  boards: 1,
+  /** Never set on a pattern's first call. */
+  alights: 2,
+  signalDriver: 4,
+  /** Boarding needs a booking. */
+  booked: 8,
+  /** The feed leaves the time blank. */
+  estimated: 16,
+} as const;
+
+/** The trips of a line that make the same calls, on whichever days. */
+export interface Pattern {
+  line: number;
+
+  /** By call: the pole, its `Call` bits, the headsign shown there, and its `stop_sequence`. */
+  poles: Int32Array;
+  calls: Int32Array;
+  headsigns: Int32Array;
+  sequences: Int32Array;
+
+  /**
+   * Seconds after a trip's start, at `timing * poles.length + call`, never decreasing along a trip.
+   * Trips that take equally long share a timing. One array serves as both when no vehicle waits.
+   */
+  arrivals: Int32Array;
+  departures: Int32Array;
+
+  /** By trip: seconds after its service day's midnight, its timing and its service. */
+  starts: Int32Array;
+  timings: Int32Array;
+  services: Int32Array;
+  /** By trip: a number that the edition's trips of one `block_id` share, or -1. */
+  blocks?: Int32Array;
+}
+
+/** What `transfers.txt` says of changing from one pole to another. */
+export interface ChangeRule {
+  from: number;
+  to: number;
+  /** Where the rule is only for some lines or trips. The most specific rule that fits applies. */
+  fromLine?: number;
+  toLine?: number;
+  fromTripId?: string;
+  toTripId?: string;
+  forbidden: boolean;
+  minSeconds: number;
+}
+
+/** What an edition runs on one service day. */
+export interface DayServices {
+  /** By service: 1 if it runs. */
+  running: Uint8Array;
+  /** Sunday's service stands in for a holiday that the feed doesn't list yet. */
+  holidayUnconfirmed: boolean;
+}
+
+/** An edition as a server holds it, among all the others. */
+export interface LoadedEdition {
+  feedId: string;
+  /** The same object from one load to the next, for as long as it stays stored. */
+  edition: Edition;
+  /** Nothing on a day that it doesn't cover, or on which another edition is used in its place. */
+  servicesOn(day: Day): DayServices | undefined;
+}
