@@ -1,0 +1,48 @@
+import { expect, test } from "vitest";
+import { LEAVE_NOW, type SearchTime } from "@/features/search-time/lib/searchTime";
+import { at, byBus } from "../../../../test/routeOptions";
+import { groupOptions, type JudgedOption, listedOptions } from "./optionGroups";
+
+const options = [
+  byBus(at("8:20"), at("8:35")),
+  byBus(at("8:09"), at("8:40")),
+  byBus(at("8:06"), at("8:38")),
+];
+
+function summary(rows: JudgedOption[]) {
+  return rows.map(({ option, comfort }) => `${option.busDepart.slice(12, 16)} ${comfort}`);
+}
+
+function listAt(now: number, time: SearchTime = LEAVE_NOW, showTight = true) {
+  return summary(listedOptions(groupOptions(options, time, now, 3), time, showTight));
+}
+
+test("tight options are hidden until asked for; the rest come by arrival", () => {
+  expect(listAt(at("8:00"), LEAVE_NOW, false)).toEqual(["8:20 recommended", "8:09 recommended"]);
+  expect(listAt(at("8:00"))).toEqual(["8:06 tight", "8:20 recommended", "8:09 recommended"]);
+});
+
+test("an option turns tight, then drops, on the very second", () => {
+  expect(listAt(at("8:01:00"))).toEqual(["8:06 tight", "8:20 recommended", "8:09 recommended"]);
+  expect(listAt(at("8:01:01"))).toEqual(["8:09 tight", "8:20 recommended"]);
+  expect(listAt(at("8:15:01"))).toEqual([]);
+});
+
+test("nothing is tight tomorrow, whatever the server made of the time searched for", () => {
+  const tight = { ...options[2], slackMin: 1, isTight: true };
+  const time = { kind: "leaveAt", at: at("8:00") } as const;
+  const groups = groupOptions([tight], time, at("21:00", "2026-12-02"), 3);
+  expect(summary(groups.recommended)).toEqual(["8:06 recommended"]);
+});
+
+test("arrive-by and the last bus list the latest start first", () => {
+  const latestFirst = ["8:20 recommended", "8:09 recommended", "8:06 recommended"];
+  expect(listAt(at("7:00"), { kind: "arriveBy", at: at("8:45") })).toEqual(latestFirst);
+  expect(listAt(at("7:00"), { kind: "lastBus" })).toEqual(latestFirst);
+});
+
+test("a time in the past lists its buses as missed, but never beside one that can be caught", () => {
+  const time = { kind: "leaveAt", at: at("8:00") } as const;
+  expect(listAt(at("8:10"), time)).toEqual(["8:20 recommended"]);
+  expect(listAt(at("12:00"), time)).toEqual(["8:20 missed", "8:06 missed", "8:09 missed"]);
+});

@@ -1,0 +1,50 @@
+import {
+  byEarliestArrival,
+  byLatestStart,
+  type Comfort,
+  comfortOf,
+  type Instant,
+  type RouteOption,
+  slackMinutes,
+} from "@sorosoro/contract";
+import { listsLatestFirst, type SearchTime } from "@/features/search-time/lib/searchTime";
+
+export type JudgedOption = { option: RouteOption; comfort: Comfort; slackMin: number };
+export type OptionGroups = Record<Comfort, JudgedOption[]>;
+
+/**
+ * Sorts options and judges each against the real clock. The server's `slackMin` and `isTight` count
+ * from the time that was searched for, which is stale within a minute and meaningless for tomorrow.
+ */
+export function groupOptions(
+  options: readonly RouteOption[],
+  time: SearchTime,
+  now: Instant,
+  marginMin: number,
+): OptionGroups {
+  const groups: OptionGroups = { recommended: [], tight: [], missed: [] };
+  const order = listsLatestFirst(time) ? byLatestStart : byEarliestArrival;
+  for (const option of [...options].sort(order)) {
+    const slackMin = slackMinutes(Date.parse(option.leaveBy), now);
+    const comfort = comfortOf(slackMin, marginMin);
+    groups[comfort].push({ option, comfort, slackMin });
+  }
+  return groups;
+}
+
+export function areAllMissed({ recommended, tight, missed }: OptionGroups): boolean {
+  return missed.length > 0 && recommended.length + tight.length === 0;
+}
+
+/**
+ * The rows of the list. Tight ones come first, straight under the switch that reveals them. Missed
+ * ones are dropped, unless the rider picked a time so far back that they are the whole answer.
+ */
+export function listedOptions(
+  groups: OptionGroups,
+  time: SearchTime,
+  showTight: boolean,
+): JudgedOption[] {
+  if ("at" in time && areAllMissed(groups)) return groups.missed;
+  return showTight ? [...groups.tight, ...groups.recommended] : groups.recommended;
+}
