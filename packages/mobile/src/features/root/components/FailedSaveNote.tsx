@@ -1,0 +1,34 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { Note } from "@/components/ui/note/Note";
+import { useFailedSaves } from "@/storage/storedState";
+import { themedStyles } from "@/theme/themedStyles";
+import { SPACE } from "@/theme/tokens";
+
+/** Sits under every screen for as long as a change has not reached the device's storage. */
+export function FailedSaveNote(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const retries = Object.values(useFailedSaves()).filter((retry) => retry !== undefined);
+  if (retries.length === 0) return null;
+  return (
+    <SafeAreaView edges={["bottom", "left", "right"]} style={styles.strip}>
+      <ScrollView>
+        <Note
+          announce
+          tone="danger"
+          icon={TriangleAlert}
+          text={t("saveFailed")}
+          action={{ label: t("retry"), onPress: () => retries.forEach((retry) => void retry()) }}
+        />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { maxHeight: "35%", padding: SPACE.sm, backgroundColor: colors.ground },
+}));

@@ -1,0 +1,47 @@
+export const common = {
+  appName: "そろそろ",
+  back: "戻る",
+  cancel: "キャンセル",
+  close: "閉じる",
+  retry: "再試行",
+  openSettings: "端末の設定を開く",
+  offline: "通信できません。接続を確認してください",
+  searchFailed: "検索できませんでした",
+  currentLocation: "現在地",
+  fromCurrentLocation: "現在地から",
+  fromPlace: "{{name}}から",
+  chooseOrigin: "出発地を選択",
+  chooseDestination: "目的地を選択",
+  minutes: "{{count}}分",
+  spokenMinutes_other: "{{count}}分",
+  saveFailed: "変更を保存できませんでした。端末の空き容量を確認してください。",
+  crash: {
+    title: "問題が発生しました",
+    body: "登録地点と設定はそのまま残っています。",
+    restart: "最初からやり直す",
+  },
+  location: {
+    approximate: "おおよその現在地で検索しています。実際の徒歩時間は表示より長いことがあります。",
+    denied: {
+      title: "位置情報が許可されていません",
+      body: "場所を検索するか、端末の設定で位置情報を許可してください。",
+    },
+    off: {
+      title: "位置情報がオフになっています",
+      body: "場所を検索するか、端末の設定で位置情報をオンにしてください。",
+    },
+    noFix: {
+      title: "現在地を取得できませんでした",
+      body: "窓の近くや屋外でもう一度試すか、場所を検索してください。",
+    },
+  },
+  time: {
+    japanTime: "時刻は日本時間（UTC+9）です。",
+    tomorrow: "明日",
+    yesterday: "昨日",
+    onDay: "{{day}} {{time}}",
+    datePattern: "M月D日",
+    weekdayDate: "{{date}}（{{weekday}}）",
+    weekdays: { sun: "日", mon: "月", tue: "火", wed: "水", thu: "木", fri: "金", sat: "土" },
+  },
+};

@@ -1,0 +1,43 @@
+import * as Location from "expo-location";
+import { Linking, Platform } from "react-native";
+import type { LocationAccess, Locator } from "./locator";
+
+function precisionOf({
+  ios,
+  android,
+}: Location.LocationPermissionResponse): "precise" | "approximate" {
+  return ios?.accuracy === "reduced" || android?.accuracy === "coarse" ? "approximate" : "precise";
+}
+
+async function access(): Promise<LocationAccess> {
+  if (!(await Location.hasServicesEnabledAsync())) return "off";
+  const permission = await Location.getForegroundPermissionsAsync();
+  if (permission.granted) return precisionOf(permission);
+  return permission.canAskAgain ? "unasked" : "denied";
+}
+
+export const deviceLocator: Locator = {
+  access,
+
+  async requestAccess() {
+    // Asking a rider who chose "approximate" would show Android's upgrade prompt at every search.
+    const known = await access();
+    if (known !== "unasked") return known;
+    const permission = await Location.requestForegroundPermissionsAsync();
+    return permission.granted ? precisionOf(permission) : "denied";
+  },
+
+  async position() {
+    const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
+  },
+
+  async openSettings() {
+    // Android keeps the master switch on a page of its own. iOS has no public link to that page.
+    if (Platform.OS === "android" && (await access()) === "off") {
+      await Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS");
+    } else {
+      await Linking.openSettings();
+    }
+  },
+};
