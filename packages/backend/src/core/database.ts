@@ -3,11 +3,14 @@ import { Sequelize } from "sequelize";
 
 export type Database = Sequelize;
 
+const CONNECT_TIMEOUT_MS = 10_000;
+
 /** Statements are never logged: those of a place search hold what the rider typed. */
-export function openDatabase(url: string): Database {
+export function openDatabase(url: string, queryTimeoutMs?: number): Database {
   return new Sequelize(url, {
     dialect: "postgres",
     dialectModule: pg,
+    dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS, query_timeout: queryTimeoutMs },
     logging: false,
     define: { timestamps: false, underscored: true },
   });
