@@ -1,0 +1,22 @@
+import { withoutDiacritics } from "../keys/soundKey";
+
+const DASH = /[\p{Pd}−─]|(?<=[\d一二三四五六七八九十〇])ー/gu;
+/** Not straight after a town's name, where 123-4567 is a lot number. */
+const POSTCODE = /〒 ?\d{3}-?\d{4}|(?<=^|[\s,、])\d{3}-?\d{4}(?![\d-])/g;
+const COUNTRY = /^(?:日本国?|japan|nhat ban) ?[,、]|[,\s](?:日本|japan|nhat ban)\W*$/g;
+
+/** Lower-case words and hyphens with single spaces, without diacritics, postcode or country. */
+export function cleanQuery(query: string): string {
+  return withoutDiacritics(query.normalize("NFKC").toLowerCase())
+    .replace(/[\p{Cf}\p{M}'’]/gu, "")
+    .replace(DASH, "-")
+    .replace(/(?<=\d) ?- ?(?=\d)/g, "-")
+    .replace(POSTCODE, " ")
+    .replace(COUNTRY, " ")
+    .replace(/[^\p{L}\p{N}-]+/gu, " ")
+    .trim();
+}
+
+export function trimBreaks(text: string): string {
+  return text.replace(/^[ -]+|[ -]+$/g, "");
+}

@@ -1,0 +1,83 @@
+import type { Names } from "@sorosoro/contract";
+import { soundKey } from "../keys/soundKey";
+import { withoutParticles, writtenKey } from "../keys/writtenKey";
+import type { AreaName, StoredMunicipality } from "../municipalities";
+
+/** Every prefecture, county, city, ward, town and village that goes by one name. */
+export interface Area {
+  /** The codes of the municipalities in them. */
+  codes: number[];
+  /** In Japanese, without 市 or 県. */
+  stems: string[];
+  /** The name says that it is an area's, as 熊本市 and Uto City do and 熊本 doesn't. */
+  marked: boolean;
+}
+
+/** The names of areas, which a server keeps in memory to take a query apart. */
+export interface Gazetteer {
+  /** The highest id among the municipalities that it was made from. */
+  stamp: number | null;
+  areaNamed(name: string): Area | undefined;
+  municipalityNames(code: number | null): Names | undefined;
+}
+
+const TRANSLATIONS: Record<string, { after: string[]; before: string[] }> = {
+  ken: { after: ["prefecture", "pref"], before: ["tinh"] },
+  fu: { after: ["prefecture"], before: ["tinh"] },
+  to: { after: ["prefecture", "metropolis"], before: [] },
+  gun: { after: ["district", "county"], before: [] },
+  shi: { after: ["city"], before: ["thanh pho", "tp"] },
+  ku: { after: ["ward", "city"], before: ["quan"] },
+  machi: { after: ["town", "cho"], before: ["thi tran"] },
+  cho: { after: ["town", "machi"], before: ["thi tran"] },
+  mura: { after: ["village", "son"], before: [] },
+  son: { after: ["village", "mura"], before: [] },
+};
+
+function areaKey(name: string): string {
+  return soundKey(name) || withoutParticles(writtenKey(name));
+}
+
+function markedNames({ ja, stem, suffix }: AreaName): string[] {
+  const { after = [], before = [] } = TRANSLATIONS[suffix] ?? {};
+  return [
+    ja,
+    ...[suffix, ...after].map((word) => `${stem} ${word}`),
+    ...before.map((word) => `${word} ${stem}`),
+  ];
+}
+
+export function createGazetteer(municipalities: readonly StoredMunicipality[]): Gazetteer {
+  const parts = new Map<string, { part: AreaName; codes: number[] }>();
+  for (const { code, parts: own } of municipalities) {
+    for (const part of own) {
+      const known = parts.get(part.ja + part.stem) ?? { part, codes: [] };
+      known.codes.push(code);
+      parts.set(part.ja + part.stem, known);
+    }
+  }
+
+  const areas = new Map<string, Area>();
+  for (const { part, codes } of parts.values()) {
+    const stem = part.suffix ? part.ja.slice(0, -1) : part.ja;
+    const add = (name: string, marked: boolean): void => {
+      const key = areaKey(name);
+      const known = areas.get(key) ?? { codes: [], stems: [], marked };
+      areas.set(key, {
+        codes: [...new Set([...known.codes, ...codes])],
+        stems: [...new Set([...known.stems, stem])],
+        marked: known.marked || marked,
+      });
+    };
+    for (const name of markedNames(part)) add(name, true);
+    for (const name of [stem, part.stem]) add(name, false);
+  }
+  areas.delete("");
+
+  const names = new Map<number | null, Names>(municipalities.map((one) => [one.code, one.names]));
+  return {
+    stamp: municipalities.at(-1)?.id ?? null,
+    areaNamed: (name) => areas.get(areaKey(name)),
+    municipalityNames: (code) => names.get(code),
+  };
+}

@@ -1,0 +1,15 @@
+/** One look-up in the index. A query becomes several, which go to PostgreSQL together. */
+export interface Probe {
+  keys: string[];
+  /** Finds the keys that are longer than one of these and begin with it, instead of the same ones. */
+  prefix: boolean;
+  /** The codes of the municipalities to look in. */
+  area?: number[];
+  /** `Trait` bits, all of which a key must have. */
+  traits: number;
+  score: number;
+  /** The numbers left over after the town or chōme: block, house and perhaps a room. */
+  house?: number[];
+  /** Part of an address was dropped to find its town, so its numbers mean nothing there. */
+  lost?: boolean;
+}

@@ -1,0 +1,91 @@
+import { MAX_PLACES } from "@sorosoro/contract";
+import type { Database } from "../core/database";
+import { toHiragana } from "../core/romanise";
+import { findHouses, type House } from "./findHouses";
+import type { Match } from "./findMatches";
+import { groupRecords, mergeRecords, type StoredRecord } from "./mergeRecords";
+import { AS_TYPED_BONUS, HOUSE_FOUND_BONUS, SCORE_RANGE } from "./ranking";
+
+export interface Result extends StoredRecord {
+  score: number;
+  /** It stands for a house that isn't known. */
+  approximate?: boolean;
+}
+
+const MAX_TOWNS_BEFORE_HUB = 3;
+const HUB_LINES = 4;
+
+function atHouse({ record, municipality, score }: Result, { number, lat, lon }: House): Result {
+  const { ja, kana, en } = record.names;
+  const names = { ja: ja + number, kana: kana && kana + number, en: en && `${en} ${number}` };
+  return {
+    record: { ...record, id: `${record.id}:${number}`, names, lat, lon },
+    municipality,
+    score: score + HOUSE_FOUND_BONUS,
+  };
+}
+
+/** 春日1-16 is in 春日一丁目, where there is one, and not lot 1-16 of 春日 as a whole. */
+function isMisread(match: Match, matches: readonly Match[]): boolean {
+  const { length } = match.probe.house ?? [];
+  return (
+    length > 0 &&
+    matches.some(
+      ({ municipality, probe, record }) =>
+        municipality === match.municipality &&
+        probe.house?.length === length - 1 &&
+        record.names.ja.startsWith(match.record.names.ja),
+    )
+  );
+}
+
+function resultOf(match: Match, typed: string): Result {
+  const { ja, kana } = match.record.names;
+  const score = match.score + (ja === typed || kana === toHiragana(typed) ? AS_TYPED_BONUS : 0);
+  const groups = match.namesakes ? groupRecords([match, ...match.namesakes]) : [];
+  return { ...mergeRecords(groups.find((group) => group.includes(match)) ?? [match]), score };
+}
+
+/** Dozens of hamlets are called しん, and whoever has typed that much is more likely bound for 新宿. */
+function withHubsInSight(results: Result[]): Result[] {
+  const isHub = ({ record }: Result): boolean => (record.lineCount ?? 0) >= HUB_LINES;
+  const towns = results.filter(({ record }) => record.sort === "town");
+  if (towns.length <= MAX_TOWNS_BEFORE_HUB) return results;
+  const cut = results.indexOf(towns[MAX_TOWNS_BEFORE_HUB]);
+  if (results.slice(0, cut).some(isHub)) return results;
+  const rest = results.slice(cut);
+  return [...results.slice(0, cut), ...rest.filter(isHub), ...rest.filter((one) => !isHub(one))];
+}
+
+/** One result a place, best first. */
+export async function rankMatches(
+  database: Database,
+  found: readonly Match[],
+  query: string,
+): Promise<Result[]> {
+  const matches = found.filter(
+    (match) => match.score >= found[0].score - SCORE_RANGE && !isMisread(match, found),
+  );
+  const houses = await findHouses(
+    database,
+    matches.map(({ municipality, record, probe }) => ({
+      municipality,
+      town: record.names.ja,
+      numbers: probe.house ?? [],
+    })),
+  );
+  const typed = query.normalize("NFKC");
+  const results = matches
+    .map((match, at): Result => {
+      const [result, house] = [resultOf(match, typed), houses[at]];
+      if (house) return atHouse(result, house);
+      return match.probe.house?.length || match.probe.lost
+        ? { ...result, approximate: true }
+        : result;
+    })
+    .sort((a, b) => b.score - a.score);
+  const distinct = results.filter(
+    ({ record }, at) => results.findIndex((other) => other.record.id === record.id) === at,
+  );
+  return withHubsInSight(distinct).slice(0, MAX_PLACES);
+}

@@ -1,0 +1,75 @@
+/**
+ * A match's score is the sum of how it matched, how prominent the place is and whether it is
+ * served, less any doubt about the way the query was read. Weights and tiers are stored with the
+ * keys, so a change to them reaches a database as its data is loaded again.
+ */
+
+export const MATCH_SCORE = {
+  exact: 1000,
+  prefix: 500,
+  misspelt: 470,
+  /** Of the right sort and in the right area, whatever its name. */
+  sort: 400,
+  /** Only part of the query is a name. */
+  partial: 200,
+} as const;
+
+/** Taken off a key that isn't the place's own name. A later word falls behind every prefix. */
+export const KEY_PENALTY = { otherName: 10, nameWithin: 40, ending: 520 } as const;
+
+/** Taken off a reading of the query that isn't simply a name. */
+export const DOUBT = {
+  placeWord: 10,
+  houseNumber: 20,
+  area: 60,
+  /** Some of what was typed is taken for a building's name, and ignored. */
+  ignoredText: 100,
+  /** Nothing shows where the area ends: 熊本城 is not the town of 城 in 熊本. */
+  unmarkedArea: 520,
+} as const;
+
+/** Puts a bus stop ahead of a one-line station that no loaded timetable comes near. */
+export const SERVED_BONUS = 25;
+/** Tells 大野 from 小野 and 大阪 from 大坂, which share a key. */
+export const AS_TYPED_BONUS = 4;
+export const HOUSE_FOUND_BONUS = 30;
+/** What falls this far behind the best match is noise. */
+export const SCORE_RANGE = 750;
+
+/** A prefix reads a bounded number of keys from each tier, so towns can't crowd out stations. */
+export const Tier = {
+  hub: 0,
+  interchange: 1,
+  station: 2,
+  stop: 3,
+  landmark: 4,
+  town: 5,
+  partOfTown: 6,
+  ending: 7,
+} as const;
+
+export interface Prominence {
+  tier: number;
+  weight: number;
+}
+
+export const PROMINENCE = {
+  airport: { tier: Tier.interchange, weight: 48 },
+  municipality: { tier: Tier.station, weight: 38 },
+  townHall: { tier: Tier.landmark, weight: 32 },
+  sight: { tier: Tier.landmark, weight: 29 },
+  hospital: { tier: Tier.landmark, weight: 29 },
+  stop: { tier: Tier.stop, weight: 30 },
+  school: { tier: Tier.landmark, weight: 27 },
+  shop: { tier: Tier.landmark, weight: 22 },
+  other: { tier: Tier.landmark, weight: 20 },
+  town: { tier: Tier.town, weight: 18 },
+  chome: { tier: Tier.partOfTown, weight: 16 },
+  koaza: { tier: Tier.partOfTown, weight: 5 },
+} as const satisfies Record<string, Prominence>;
+
+export function stationProminence(lineCount: number): Prominence {
+  const weight = 50 + 10 * Math.min(Math.max(lineCount - 1, 0), 15);
+  if (lineCount >= 4) return { tier: Tier.hub, weight };
+  return { tier: lineCount >= 2 ? Tier.interchange : Tier.station, weight };
+}
