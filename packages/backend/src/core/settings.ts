@@ -39,17 +39,22 @@ function commaSeparated(text: string): string[] {
 
 const port = wholeNumber(65_535, "must be a port number, 0 to 65535");
 
-const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal("loopback")]);
+const PROXIES =
+  "must be the number of proxies in front of the server, or their addresses or subnets";
+
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal("loopback")], PROXIES)
+  .refine((subnet) => !subnet.endsWith("/0"), PROXIES);
 
 // Express reads `true` as "believe the whole X-Forwarded-For header", which any caller can forge.
 // Here it means one proxy.
 const proxies = z.union(
   [
     z.stringbool().transform(Number),
-    z.coerce.number<string>().pipe(z.literal([2, 3, 4, 5])),
-    z.string().transform(commaSeparated).pipe(z.array(proxyAddress)),
+    wholeNumber(9, PROXIES),
+    z.string().transform(commaSeparated).pipe(z.array(proxyAddress).min(1, PROXIES)),
   ],
-  "must be the number of proxies in front of the server, or their addresses or subnets",
+  PROXIES,
 );
 
 const origin = z
@@ -78,12 +83,15 @@ const serverVariables = databaseVariables.extend({
   METRICS_HOST: z.string().default(LOOPBACK),
   METRICS_PORT: port.optional(),
   LOG_LEVEL: z
-    .enum(["info", "warn", "error", "silent"], "must be info, warn, error or silent")
+    .enum(
+      ["trace", "debug", "info", "warn", "error", "fatal", "silent"],
+      "must be a level, such as info, warn or silent",
+    )
     .default("info"),
 });
 
 /** A variable that is set but empty counts as unset, as it does in a compose or systemd file. */
-function readVariables<Schema extends z.ZodType>(
+export function readVariables<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
@@ -123,6 +131,9 @@ export function readSettings(environment = process.env): Settings {
     throw new SetupError(
       `HOST must be ${LOOPBACK} without TLS: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY behind a TLS proxy.`,
     );
+  }
+  if (variables.PORT && variables.PORT === variables.METRICS_PORT) {
+    throw new SetupError("METRICS_PORT must not be the public PORT.");
   }
   return {
     databaseUrl: variables.DATABASE_URL,

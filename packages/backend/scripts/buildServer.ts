@@ -1,0 +1,33 @@
+import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { build } from "esbuild";
+import { engines, version } from "../../../package.json";
+
+const MANIFEST = {
+  name: "sorosoro-server",
+  version,
+  private: true,
+  type: "module",
+  scripts: { start: "node server.js", data: "node data.js" },
+  engines,
+};
+
+/** Bundles the server and the data command with their dependencies: the folder needs only Node. */
+export async function buildServer(folder: string): Promise<void> {
+  await build({
+    absWorkingDir: join(import.meta.dirname, ".."),
+    entryPoints: { server: "src/main.ts", data: "src/cli/data.ts" },
+    outdir: folder,
+    bundle: true,
+    platform: "node",
+    target: "node20",
+    format: "esm",
+    sourcemap: true,
+    sourcesContent: false,
+    // Sequelize loads this only for hstore columns, and we have none.
+    external: ["pg-hstore"],
+    // The CommonJS dependencies reach Node's own modules through `require`.
+    banner: { js: 'const require = (await import("node:module")).createRequire(import.meta.url);' },
+  });
+  await writeFile(join(folder, "package.json"), `${JSON.stringify(MANIFEST, null, 2)}\n`);
+}
