@@ -1,4 +1,5 @@
 import { encode } from "@googlemaps/polyline-codec";
+import type { Stop } from "@sorosoro/contract";
 import { expect, test } from "vitest";
 import {
   at,
@@ -8,9 +9,14 @@ import {
   POLES,
   withRequiredFieldsOnly,
 } from "../../../../test/routeOptions";
-import { mapSteps, mapWays, otherStops } from "./journeyMap";
+import { journeyMap, mapWays } from "./journeyMap";
 
 const option = byBusAndTrain(at("8:17"));
+
+function answer(stops: Stop[] = []) {
+  const reply = { coverage: "ok" as const, stops, options: [option] };
+  return { reply, from: HOME, to: MARKET, isApproximate: false, searchedAt: at("8:03") };
+}
 
 test("a walk follows its path and a ride its shape; the rest are straight lines", () => {
   const [walk, ...rest] = option.legs;
@@ -19,7 +25,7 @@ test("a walk follows its path and a ride its shape; the rest are straight lines"
     [35.658, 139.72],
     [35.66, 139.725],
   ]);
-  const ways = mapWays(withPath, [{ rideId: rest[0].rideId!, stops: [], shape }]);
+  const ways = mapWays(withPath.legs, [{ rideId: rest[0].rideId!, stops: [], shape }]);
 
   expect(ways.map(({ mode, points }) => `${mode} ${points.length}`)).toEqual([
     "walk 3",
@@ -32,7 +38,7 @@ test("a walk follows its path and a ride its shape; the rest are straight lines"
 });
 
 test("each boarding and the last stop are numbered, and framed with their walk", () => {
-  const steps = mapSteps(option);
+  const { steps } = journeyMap(answer(), option);
 
   expect(steps).toMatchObject([
     { mark: { number: 1 }, action: "board", names: POLES.aoyama.names },
@@ -50,11 +56,12 @@ test("a numbered stop is not listed again among the nearby ones", () => {
     name: pole.names.en,
     operatorId: "toei",
   }));
-  expect(otherStops(stops, mapSteps(option)).map(({ id }) => id)).toEqual(["Nishi-azabu"]);
+  const { nearby } = journeyMap(answer(stops), option);
+  expect(nearby.map(({ stop }) => stop.id)).toEqual(["Nishi-azabu"]);
 });
 
 test("legs without coordinates draw nothing", () => {
   const plain = withRequiredFieldsOnly(option);
-  expect(mapWays(plain, [])).toEqual([]);
-  expect(mapSteps(plain)).toEqual([]);
+  expect(mapWays(plain.legs, [])).toEqual([]);
+  expect(journeyMap(answer(), plain).steps).toEqual([]);
 });

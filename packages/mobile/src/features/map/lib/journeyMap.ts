@@ -2,20 +2,58 @@ import { decode } from "@googlemaps/polyline-codec";
 import type { Leg, Names, Point, RideDetail, RouteOption, Stop } from "@sorosoro/contract";
 import { legNames } from "@/features/results/lib/legNames";
 import { ridesOf } from "@/features/results/lib/rides";
+import type { Answer } from "@/features/results/lib/search";
 import type { MapMark, MapWay } from "@/services/map/mapScene";
 
+/** Something that the rider can have the map show. */
+export interface MapView {
+  frame: Point[];
+  mark?: MapMark;
+}
+type MarkView = Required<MapView>;
+
 /** A stop that the rider must find: where each ride is boarded, and where the last one is left. */
-export type MapStep = {
-  mark: MapMark;
+export interface MapStep extends MarkView {
   action: "board" | "alight";
   names: Names;
   ride: Leg;
-  /** The walk to or from it, which is what a closer look should show. */
-  frame: Point[];
-};
+}
 
-export function mapWays(option: RouteOption, rides: readonly RideDetail[]): MapWay[] {
-  return option.legs
+interface JourneyMap {
+  marks: MapMark[];
+  wholeWay: MapView;
+  nearStart: MapView;
+  origin: MarkView;
+  steps: MapStep[];
+  destination: MarkView;
+  /** The nearby stops that the way doesn't already number. */
+  nearby: (MarkView & { stop: Stop })[];
+}
+
+export function journeyMap({ from, to, reply }: Answer, option?: RouteOption): JourneyMap {
+  const steps = option ? mapSteps(option) : [];
+  const numbered = new Set(steps.map(({ names }) => names.ja));
+  const nearby = reply.stops
+    .filter(({ name, names }) => !numbered.has(names?.ja ?? name))
+    .map((stop) => ({ stop, mark: markAt(stop, "nearby"), frame: [from, stop] }));
+  const origin = { mark: markAt(from, "origin"), frame: [from, ...(steps.at(0)?.frame ?? [])] };
+  const destination = {
+    mark: markAt(to, "destination"),
+    frame: [to, ...(steps.at(-1)?.frame ?? [])],
+  };
+  return {
+    marks: [...nearby, origin, destination, ...steps].map(({ mark }) => mark),
+    wholeWay: { frame: [from, to] },
+    nearStart: { frame: [...origin.frame, ...reply.stops] },
+    origin,
+    steps,
+    destination,
+    nearby,
+  };
+}
+
+export function mapWays(legs: readonly Leg[], rides: readonly RideDetail[]): MapWay[] {
+  return legs
     .map((leg) => {
       const shape = rides.find(({ rideId }) => rideId === leg.rideId)?.shape;
       return { mode: leg.mode, points: legPoints(leg, shape ?? leg.path) };
@@ -23,7 +61,8 @@ export function mapWays(option: RouteOption, rides: readonly RideDetail[]): MapW
     .filter(({ points }) => points.length > 1);
 }
 
-export function mapSteps(option: RouteOption): MapStep[] {
+/** Each step is framed with the walk to or from it, which is what a closer look is for. */
+function mapSteps(option: RouteOption): MapStep[] {
   const rides = ridesOf(option);
   const calls = [
     ...rides.map((ride) => ({ ride, action: "board", end: "from", side: -1 }) as const),
@@ -34,15 +73,13 @@ export function mapSteps(option: RouteOption): MapStep[] {
     if (!pole) return [];
     const mark: MapMark = { kind: "step", number: index + 1, lat: pole.lat, lon: pole.lon };
     const beside: Leg | undefined = option.legs[option.legs.indexOf(ride) + side];
-    const frame = beside?.mode === "walk" ? legPoints(beside, beside.path) : [];
-    return [{ mark, action, names: legNames(ride)[end], ride, frame: [mark, ...frame] }];
+    const walk = beside?.mode === "walk" ? legPoints(beside, beside.path) : [];
+    return [{ mark, action, names: legNames(ride)[end], ride, frame: [mark, ...walk] }];
   });
 }
 
-/** The nearby stops that the way doesn't already number. */
-export function otherStops(stops: readonly Stop[], steps: readonly MapStep[]): Stop[] {
-  const numbered = new Set(steps.map(({ names }) => names.ja));
-  return stops.filter((stop) => !numbered.has(stop.names?.ja ?? stop.name));
+function markAt({ lat, lon }: Point, kind: Exclude<MapMark["kind"], "step">): MapMark {
+  return { kind, lat, lon };
 }
 
 /** A path ends on the street, so it is joined to the leg's own ends to leave no gap. */

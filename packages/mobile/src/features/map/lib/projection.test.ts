@@ -5,18 +5,18 @@ import { fitProjection, scaleBarMetres } from "./projection";
 
 const size = { width: 288, height: 400 };
 
-test("every point lands inside the padding, and distances keep one scale", () => {
+test("every point lands clear of the edge, and distances keep one scale", () => {
   const point = fc.record({
     lat: fc.double({ min: 35.5, max: 35.8, noNaN: true }),
     lon: fc.double({ min: 139.5, max: 139.9, noNaN: true }),
   });
   fc.assert(
     fc.property(fc.array(point, { minLength: 1 }), (points) => {
-      const { place, metresPerPixel } = fitProjection(points, size, 24);
+      const { place, metresPerPixel } = fitProjection(points, size);
       const first = place(points[0]);
       for (const other of points) {
         const { x, y } = place(other);
-        expect(Math.min(x, y, size.width - x, size.height - y)).toBeGreaterThan(23.99);
+        expect(Math.min(x, y, size.width - x, size.height - y)).toBeGreaterThan(24);
         const drawn = Math.hypot(x - first.x, y - first.y) * metresPerPixel;
         const real = straightMetres(points[0], other);
         expect(Math.abs(drawn - real)).toBeLessThanOrEqual(real / 100 + 0.01);
@@ -29,7 +29,7 @@ test("every point lands inside the padding, and distances keep one scale", () =>
 test("north is up and east is right", () => {
   const southWest = { lat: 35, lon: 139 };
   const northEast = { lat: 35.1, lon: 139.1 };
-  const { place } = fitProjection([southWest, northEast], size, 24);
+  const { place } = fitProjection([southWest, northEast], size);
   expect(place(northEast).y).toBeLessThan(place(southWest).y);
   expect(place(northEast).x).toBeGreaterThan(place(southWest).x);
 });

@@ -6,9 +6,14 @@ export type SearchTime =
   | { kind: "leaveAt" | "arriveBy"; at: Instant };
 
 export const LEAVE_NOW: SearchTime = { kind: "now" };
+export const LAST_BUS: SearchTime = { kind: "lastBus" };
 
 export function wholeMinute(instant: Instant): Instant {
   return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+export function leaveAt(instant: Instant): SearchTime {
+  return { kind: "leaveAt", at: wholeMinute(instant) };
 }
 
 /** "Now" sends no time at all: the server's clock is the one to trust. */

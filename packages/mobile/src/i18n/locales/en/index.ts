@@ -1,5 +1,27 @@
 import { common } from "./common";
+import { home } from "./home";
+import { leg } from "./leg";
+import { map } from "./map";
+import { placeSearch } from "./placeSearch";
+import { results } from "./results";
+import { routeDetail } from "./routeDetail";
+import { savedPlaces } from "./savedPlaces";
+import { searchTime } from "./searchTime";
+import { settings } from "./settings";
+import { stopTimetable } from "./stopTimetable";
+import { trip } from "./trip";
 
 export const en = {
   common,
+  home,
+  leg,
+  map,
+  placeSearch,
+  results,
+  routeDetail,
+  savedPlaces,
+  searchTime,
+  settings,
+  stopTimetable,
+  trip,
 };

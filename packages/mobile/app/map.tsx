@@ -1,0 +1,1 @@
+export { JourneyMapView as default } from "@/features/map/components/JourneyMapView";

@@ -1,0 +1,1 @@
+export { ResultsView as default } from "@/features/results/components/ResultsView";

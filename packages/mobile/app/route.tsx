@@ -1,0 +1,1 @@
+export { RouteDetailView as default } from "@/features/route-detail/components/RouteDetailView";

@@ -1,0 +1,1 @@
+export { StopTimetableView as default } from "@/features/stop-timetable/components/StopTimetableView";

@@ -1,0 +1,1 @@
+export { StationResultsView as default } from "@/features/results/components/StationResultsView";

@@ -1,0 +1,69 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import Footprints from "lucide-react-native/icons/footprints";
+import Locate from "lucide-react-native/icons/locate";
+import TrainFront from "lucide-react-native/icons/train-front";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { isOffline } from "@/api/client";
+import { JapanTimeNote } from "@/components/time/JapanTimeNote";
+import { Note } from "@/components/ui/note/Note";
+import { useEndpointName } from "@/hooks/useEndpointName";
+import { clockTime } from "@/i18n/formatTime";
+import { useLanguage } from "@/i18n/i18n";
+import { LocationError } from "@/lib/locate";
+import { useDestinationName } from "../hooks/useDestinationName";
+import { wholeWalkWords } from "../lib/legWords";
+import type { Answer, Search } from "../lib/search";
+
+interface Props {
+  search: Search;
+  answer: Answer;
+  /** Why the latest attempt to renew this answer failed. */
+  error: Error | null;
+  onRetry: () => void;
+}
+
+/** What a rider should know before trusting the list. */
+export function AnswerNotes({ search, answer, error, onRetry }: Props): ReactNode {
+  const { t } = useTranslation(["results", "common"]);
+  const language = useLanguage();
+  const endpointName = useEndpointName();
+  const destination = useDestinationName(search);
+  const { walk, options } = answer.reply;
+
+  const failure =
+    error instanceof LocationError
+      ? t(`common:location.${error.problem}.title`)
+      : t(isOffline(error) ? "common:offline" : "common:searchFailed");
+
+  return (
+    <>
+      {error && (
+        <Note
+          announce
+          icon={CloudAlert}
+          tone="tight"
+          text={t("notUpdated", { failure, time: clockTime(answer.searchedAt) })}
+          action={{ label: t("common:retry"), onPress: onRetry }}
+        />
+      )}
+      {answer.isApproximate && (
+        <Note icon={Locate} tone="tight" text={t("common:location.approximate")} />
+      )}
+      <JapanTimeNote />
+      {search.onward && (
+        <Note
+          icon={TrainFront}
+          tone="primary"
+          text={t("onTheWay", {
+            station: destination.text,
+            destination: endpointName(search.onward.destination).text,
+          })}
+        />
+      )}
+      {walk && options.length > 0 && (
+        <Note icon={Footprints} tone="primary" text={wholeWalkWords(walk, language)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { type EmptyReason, type Instant, setOffTime } from "@sorosoro/contract";
+import type { LucideIcon } from "lucide-react-native";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import Footprints from "lucide-react-native/icons/footprints";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import Phone from "lucide-react-native/icons/phone";
+import RouteOff from "lucide-react-native/icons/route-off";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { Button } from "@/components/ui/button/Button";
+import { Emphasis } from "@/components/ui/emphasis/Emphasis";
+import { Notice } from "@/components/ui/notice/Notice";
+import { Text } from "@/components/ui/text/Text";
+import { leaveAt, type SearchTime } from "@/features/search-time/lib/searchTime";
+import { clockTime, dayAndTime } from "@/i18n/formatTime";
+import { useLanguage } from "@/i18n/i18n";
+import { openInMapApp } from "@/services/handoff/openInMapApp";
+import { useSettings } from "@/store/settingsStore";
+import { useTheme } from "@/theme/ThemeProvider";
+import { emptyReason } from "../lib/emptyReason";
+import { rideWords, wholeWalkWords } from "../lib/legWords";
+import { firstRide } from "../lib/rides";
+import type { Answer, Search } from "../lib/search";
+import { LinkButton } from "./LinkButton";
+import { StationChoices } from "./StationChoices";
+
+const ICONS: Record<EmptyReason, LucideIcon> = {
+  no_stops: MapPinOff,
+  timetable_expired: CalendarX,
+  no_departures: Hourglass,
+  booking_required: Phone,
+  no_connection: RouteOff,
+  short_walk: Footprints,
+};
+
+interface Props {
+  search: Search;
+  answer: Answer;
+  now: Instant;
+  onSearchAt: (time: SearchTime) => void;
+}
+
+/** An empty list: the true reason, and what the rider can do next. */
+export function NoBuses({ search, answer, now, onSearchAt }: Props): ReactNode {
+  const { t } = useTranslation("results", { keyPrefix: "empty" });
+  const language = useLanguage();
+  const marginMin = useSettings((settings) => settings.marginMin);
+  const { stacked } = useTheme();
+
+  const { reason, nextOption, booking, walk, stations = [] } = answer.reply;
+  const nextTime = nextOption ? dayAndTime(nextOption.busDepart, now, language) : "";
+  const phone = booking?.phone;
+
+  return (
+    <>
+      <Notice
+        announce
+        icon={ICONS[reason ?? "no_stops"]}
+        title={t("title")}
+        body={emptyReason(answer.reply, search.time, now, language)}
+      >
+        {nextOption && (
+          <Text center={!stacked}>
+            <Emphasis
+              sentence={t("nextBus", {
+                time: nextTime,
+                stop: rideWords(firstRide(nextOption), language).from.text,
+              })}
+              strong={nextTime}
+            />
+          </Text>
+        )}
+        {walk && <Text center={!stacked}>{wholeWalkWords(walk, language)}</Text>}
+        <LinkButton
+          label={t("openMapApp")}
+          open={() => openInMapApp(answer.from, search.onward?.point ?? answer.to)}
+        />
+        {nextOption && (
+          <Button
+            variant="secondary"
+            label={t("seeBuses", { time: clockTime(nextOption.busDepart) })}
+            onPress={() =>
+              onSearchAt(leaveAt(setOffTime(Date.parse(nextOption.leaveBy), marginMin)))
+            }
+          />
+        )}
+        {phone ? (
+          <LinkButton
+            variant="secondary"
+            icon={Phone}
+            label={t("call", { phone })}
+            open={() => Linking.openURL(`tel:${phone.normalize("NFKC").replace(/[^\d+]/g, "")}`)}
+          />
+        ) : null}
+      </Notice>
+      {stations.length > 0 && !search.onward && (
+        <StationChoices stations={stations} search={search} destinationPoint={answer.to} />
+      )}
+    </>
+  );
+}

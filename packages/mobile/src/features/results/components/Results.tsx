@@ -1,0 +1,124 @@
+import type { RouteOption } from "@sorosoro/contract";
+import MapIcon from "lucide-react-native/icons/map";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "@/components/ui/icon-button/IconButton";
+import { ListScreen } from "@/components/ui/screen/ListScreen";
+import { SearchTimeBar } from "@/features/search-time/components/SearchTimeBar";
+import type { SearchTime } from "@/features/search-time/lib/searchTime";
+import { useEndpointName } from "@/hooks/useEndpointName";
+import { useNow } from "@/hooks/useNow";
+import { calendarDate, clockTime } from "@/i18n/formatTime";
+import { useLanguage } from "@/i18n/i18n";
+import { useSettings } from "@/store/settingsStore";
+import { useRouteSearch } from "../api/useRouteSearch";
+import { useDestinationName } from "../hooks/useDestinationName";
+import { useHeldUnderFinger } from "../hooks/useHeldUnderFinger";
+import { joinWords } from "../lib/legWords";
+import { groupOptions, listedOptions } from "../lib/optionGroups";
+import type { Search } from "../lib/search";
+import { showJourney } from "../store/journeyStore";
+import { AnswerNotes } from "./AnswerNotes";
+import { ListStatus } from "./ListStatus";
+import { NoBuses } from "./NoBuses";
+import { OptionRow } from "./OptionRow";
+import { RefreshButton } from "./RefreshButton";
+import { TimesFootnote } from "./TimesFootnote";
+import { Unanswered } from "./Unanswered";
+
+const SLACK_REFRESH_MS = 30_000;
+
+/** A search's options. The time is this screen's own, so the next search from home is from now. */
+export function Results({ origin, destination, onward, time: firstTime }: Search): ReactNode {
+  const { t } = useTranslation(["results", "map"]);
+  const language = useLanguage();
+  const { marginMin, showTight } = useSettings();
+
+  const [time, setTime] = useState(firstTime);
+  const search = useMemo(
+    () => ({ origin, destination, onward, time }),
+    [origin, destination, onward, time],
+  );
+  const query = useRouteSearch(search);
+  const [{ answer, error, now }, fingerHandlers] = useHeldUnderFinger({
+    answer: query.data,
+    error: query.error,
+    now: useNow(SLACK_REFRESH_MS),
+  });
+  // The pull-down spinner shifts the rows, so it shows for a pull and for no other refresh.
+  const [isPulled, setPulled] = useState(false);
+
+  const options = answer?.reply.options ?? [];
+  const groups = groupOptions(options, time, now, marginMin);
+  const rows = listedOptions(groups, time, showTight);
+  const best = groups.recommended.at(0)?.option;
+
+  const openOption = useCallback(
+    (option: RouteOption) => {
+      if (answer) showJourney("/route", { search, answer, option });
+    },
+    [search, answer],
+  );
+  function refresh(): void {
+    void query.refetch();
+  }
+  function pull(): void {
+    setPulled(true);
+    void query.refetch().finally(() => setPulled(false));
+  }
+  function searchAt(next: SearchTime): void {
+    if (next === time) refresh();
+    else setTime(next);
+  }
+
+  const from = useEndpointName()(origin).from;
+  const to = useDestinationName(search);
+  const when =
+    "at" in time ? calendarDate(time.at, language) : answer && clockTime(answer.searchedAt);
+
+  return (
+    <ListScreen
+      title={to.text}
+      spokenTitle={to.spoken}
+      eyebrow={joinWords([from, when], "fact", language)}
+      actions={
+        answer && (
+          <>
+            <RefreshButton isBusy={query.isFetching} onPress={refresh} />
+            <IconButton
+              icon={MapIcon}
+              label={t("map:title")}
+              onPress={() => showJourney("/map", { search, answer, option: best })}
+            />
+          </>
+        )
+      }
+      pinned={<SearchTimeBar time={time} onChange={searchAt} />}
+      above={
+        answer ? (
+          <>
+            <AnswerNotes search={search} answer={answer} error={error} onRetry={refresh} />
+            {options.length > 0 ? (
+              <ListStatus groups={groups} onSearchAt={searchAt} />
+            ) : (
+              <NoBuses search={search} answer={answer} now={now} onSearchAt={searchAt} />
+            )}
+          </>
+        ) : (
+          <Unanswered error={error} onRetry={refresh} />
+        )
+      }
+      list={{
+        ...fingerHandlers,
+        data: rows,
+        keyExtractor: ({ option }) => option.id,
+        renderItem: ({ item }) => (
+          <OptionRow {...item} now={now} isBest={item.option === best} onOpen={openOption} />
+        ),
+        refreshing: isPulled,
+        onRefresh: pull,
+      }}
+      below={rows.length > 0 && <TimesFootnote options={rows.map(({ option }) => option)} />}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { nameIn, type RouteOption } from "@sorosoro/contract";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "@/components/ui/text/Text";
+import { useLanguage } from "@/i18n/i18n";
+import { legNames } from "../lib/legNames";
+import { joinWords } from "../lib/legWords";
+import { ridesOf } from "../lib/rides";
+
+/** What kind of times and fares these are, and whose. */
+export function TimesFootnote({ options }: { options: readonly RouteOption[] }): ReactNode {
+  const { t } = useTranslation("results");
+  const language = useLanguage();
+  const rides = options.flatMap(ridesOf);
+  const operators = rides.flatMap((ride) => legNames(ride).operator ?? []);
+  const facts = [
+    t(rides.some(({ live }) => live) ? "partlyLive" : "scheduled"),
+    rides.some(({ fareYen }) => fareYen !== undefined) && t("fareNote"),
+    joinWords([...new Set(operators.map((names) => nameIn(names, language)))], "phrase", language),
+  ];
+  return (
+    <Text variant="caption" color="secondary" center>
+      {joinWords(facts, "fact", language)}
+    </Text>
+  );
+}

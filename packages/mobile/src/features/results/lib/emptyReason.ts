@@ -1,0 +1,56 @@
+import {
+  type Instant,
+  japanClock,
+  type Language,
+  MAX_END_WALK_M,
+  parseDay,
+  type RoutesReply,
+  startOfDay,
+  WINDOW_MIN,
+} from "@sorosoro/contract";
+import type { SearchTime } from "@/features/search-time/lib/searchTime";
+import { dayAndTime } from "@/i18n/formatTime";
+import { i18n } from "@/i18n/i18n";
+import { shownName } from "@/lib/shownName";
+import { metreWords } from "./legWords";
+
+/** Why a search found nothing. Undefined when the server doesn't say: no reason is made up. */
+export function emptyReason(
+  reply: RoutesReply,
+  time: SearchTime,
+  now: Instant,
+  language: Language,
+): string | undefined {
+  const t = i18n.getFixedT(language, "results", "empty");
+  switch (reply.reason) {
+    case undefined:
+      return undefined;
+    case "no_stops":
+      return t("noStops", { distance: metreWords(MAX_END_WALK_M, language) });
+    case "timetable_expired":
+      return timetableReason(reply.timetable, language);
+    case "no_departures":
+      return t(`noDepartures.${time.kind}`, {
+        window: WINDOW_MIN,
+        time: "at" in time ? dayAndTime(time.at, now, language) : "",
+      });
+    case "booking_required":
+      return reply.booking
+        ? t("bookWith", { operator: shownName(reply.booking.operatorNames, language).text })
+        : t("booking");
+    case "no_connection":
+      return t("noConnection");
+    case "short_walk":
+      return t("shortWalk");
+  }
+}
+
+function timetableReason(timetable: RoutesReply["timetable"], language: Language): string {
+  const t = i18n.getFixedT(language, "results", "empty");
+  const date = timetable?.endedOn ?? timetable?.startsOn;
+  if (!timetable || !date) return t("expired");
+  return t(timetable.endedOn ? "endedOn" : "startsOn", {
+    operator: shownName(timetable.operatorNames, language).text,
+    date: japanClock(startOfDay(parseDay(date))).format(t("datePattern")),
+  });
+}

@@ -1,0 +1,98 @@
+import { type RouteOption, setOffTime } from "@sorosoro/contract";
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import Locate from "lucide-react-native/icons/locate";
+import MapIcon from "lucide-react-native/icons/map";
+import Moon from "lucide-react-native/icons/moon";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { GoHome } from "@/components/navigation/GoHome";
+import { JapanTimeNote } from "@/components/time/JapanTimeNote";
+import { IconButton } from "@/components/ui/icon-button/IconButton";
+import { Note } from "@/components/ui/note/Note";
+import { Screen } from "@/components/ui/screen/Screen";
+import { outdateSearches } from "@/features/results/api/useRouteSearch";
+import { TimesFootnote } from "@/features/results/components/TimesFootnote";
+import { useDestinationName } from "@/features/results/hooks/useDestinationName";
+import { joinWords } from "@/features/results/lib/legWords";
+import { expectedDeparture } from "@/features/results/lib/rides";
+import { type Journey, showJourney, useJourney } from "@/features/results/store/journeyStore";
+import { DisruptionNotice } from "@/features/trip/components/DisruptionNotice";
+import { TrackButton } from "@/features/trip/components/TrackButton";
+import { disruptionOf } from "@/features/trip/lib/disruption";
+import { dayAndTime } from "@/i18n/formatTime";
+import { useLanguage } from "@/i18n/i18n";
+import { isCurrentLocation } from "@/lib/endpoint";
+import { useSettings } from "@/store/settingsStore";
+import { useLiveOption } from "../hooks/useLiveOption";
+import { useNowAtTurns } from "../hooks/useNowAtTurns";
+import { ContinueButton } from "./ContinueButton";
+import { DepartureCard } from "./DepartureCard";
+import { NextBus } from "./NextBus";
+import { Timeline } from "./Timeline";
+
+export function RouteDetailView(): ReactNode {
+  const journey = useJourney((state) => state.journey);
+  if (!journey?.option) return <GoHome />;
+  return <RouteDetail key={journey.option.id} {...journey} option={journey.option} />;
+}
+
+function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
+  const { t } = useTranslation(["routeDetail", "common", "leg", "map"]);
+  const language = useLanguage();
+  const queryClient = useQueryClient();
+  const { marginMin, walkSpeedMpm } = useSettings();
+  const { origin, destination, onward } = journey.search;
+  const title = useDestinationName(journey.search);
+
+  const { option, statuses } = useLiveOption(journey.option);
+  const leaveBy = Date.parse(option.leaveBy);
+  const departs = expectedDeparture(option);
+  const now = useNowAtTurns([setOffTime(leaveBy, marginMin), leaveBy, departs]);
+  const disruption = disruptionOf(option, statuses, walkSpeedMpm, now);
+  const isLost = disruption?.kind === "cancelled" || disruption?.kind === "stop_skipped";
+  const canBeTaken = now < departs && !isLost;
+
+  function searchAgain(): void {
+    outdateSearches(queryClient);
+    router.back();
+  }
+
+  const summary = [
+    t("arrive", { time: dayAndTime(option.arrive, now, language) }),
+    option.fareYen !== undefined && t("leg:fare", { yen: option.fareYen }),
+  ];
+  return (
+    <Screen
+      title={title.text}
+      spokenTitle={title.spoken}
+      eyebrow={joinWords(summary, "fact", language)}
+      actions={
+        <IconButton
+          icon={MapIcon}
+          label={t("map:title")}
+          onPress={() => showJourney("/map", journey)}
+        />
+      }
+      footer={
+        canBeTaken && <TrackButton option={option} origin={origin} destination={destination} />
+      }
+    >
+      {disruption && (
+        <DisruptionNotice announce disruption={disruption} onSearchAgain={searchAgain} />
+      )}
+      {!isLost && <DepartureCard option={option} now={now} />}
+      {!canBeTaken && <NextBus after={journey.search} now={now} />}
+      {canBeTaken && option.isLast && <Note icon={Moon} tone="tight" text={t("isLast")} />}
+      {journey.answer.isApproximate && (
+        <Note icon={Locate} tone="tight" text={t("common:location.approximate")} />
+      )}
+      <JapanTimeNote />
+      <Timeline option={option} origin={origin} destination={destination} />
+      <TimesFootnote options={[option]} />
+      {onward && !isCurrentLocation(destination) && (
+        <ContinueButton station={destination} destination={onward.point} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Instant } from "@sorosoro/contract";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Line } from "react-native-svg";
+import { Spoken } from "@/components/ui/spoken/Spoken";
+import { Text } from "@/components/ui/text/Text";
+import { TwoScripts } from "@/features/results/components/TwoScripts";
+import { joinWords } from "@/features/results/lib/legWords";
+import { clockTime } from "@/i18n/formatTime";
+import { useLanguage } from "@/i18n/i18n";
+import type { ShownName } from "@/lib/shownName";
+import { themedStyles } from "@/theme/themedStyles";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/tokens";
+import { fontSizeAt, TEXT_VARIANTS } from "@/theme/typography";
+
+const NODE = 14;
+/** Room for "23:59" in bold, in ems. */
+const TIME_EM = 3.2;
+
+interface Props {
+  time: Instant;
+  /** Given where the date changes. */
+  day?: string;
+  name: ShownName;
+  /** The line down to the next place. */
+  rail?: "solid" | "dotted";
+  children: ReactNode;
+}
+
+export function TimelineRow({ time, day, name, rail, children }: Props): ReactNode {
+  const language = useLanguage();
+  const { colors, textScale, stacked } = useTheme();
+  const styles = useStyles();
+  const fontSize = fontSizeAt("body", textScale);
+  // Each node sits level with the first line of its text, and the rail reaches down to the next.
+  const drop = (fontSize * TEXT_VARIANTS.body.leading - NODE) / 2;
+
+  return (
+    <View role="listitem" style={styles.row}>
+      {!stacked && (
+        <View aria-hidden style={[styles.time, { width: fontSize * TIME_EM }]}>
+          <Text weight="bold">{clockTime(time)}</Text>
+        </View>
+      )}
+      <View aria-hidden style={[styles.rail, { top: drop }]}>
+        <View style={[styles.node, !rail && styles.lastNode]} />
+        <View style={styles.grow}>
+          {rail && (
+            <Svg width={NODE} height="100%" style={StyleSheet.absoluteFill}>
+              <Line
+                x1={NODE / 2}
+                x2={NODE / 2}
+                y1={rail === "dotted" ? 5 : 0}
+                y2="100%"
+                {...(rail === "dotted"
+                  ? { stroke: colors.outline, strokeDasharray: "0.1 7", strokeLinecap: "round" }
+                  : { stroke: colors.primary })}
+                strokeWidth={rail === "dotted" ? 3 : 4}
+              />
+            </Svg>
+          )}
+        </View>
+      </View>
+      <View style={[styles.content, rail && styles.spaced]}>
+        <Spoken as={joinWords([clockTime(time), day, name.spoken], "phrase", language)}>
+          {stacked && <Text weight="heavy">{clockTime(time)}</Text>}
+          <TwoScripts name={name} weight="bold" />
+          {day !== undefined && (
+            <Text variant="caption" weight="bold" color="primary">
+              {day}
+            </Text>
+          )}
+        </Spoken>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: "row", gap: SPACE.sm },
+  time: { alignItems: "flex-end" },
+  rail: { width: NODE },
+  grow: { flex: 1 },
+  node: { height: NODE, borderRadius: RADIUS.pill, borderWidth: 3, borderColor: colors.primary },
+  lastNode: { backgroundColor: colors.primary },
+  content: { flex: 1, gap: 6 },
+  spaced: { paddingBottom: SPACE.md },
+}));

@@ -1,0 +1,17 @@
+import type { RideStatus, RouteOption, TripStatusReply } from "@sorosoro/contract";
+import { useState } from "react";
+import { useTripStatus } from "@/features/trip/api/useTripStatus";
+import { applyTripStatus } from "@/features/trip/lib/applyTripStatus";
+import { latestStatuses } from "@/features/trip/lib/disruption";
+
+/** An option at its latest times: a rider may wait on its screen for longer than live times last. */
+export function useLiveOption(found: RouteOption): { option: RouteOption; statuses: RideStatus[] } {
+  const reply = useTripStatus(found);
+  const [seen, setSeen] = useState<TripStatusReply>();
+  const [statuses, setStatuses] = useState<RideStatus[]>([]);
+  if (reply && reply !== seen) {
+    setSeen(reply);
+    setStatuses(latestStatuses(statuses, reply.rides));
+  }
+  return { option: applyTripStatus(found, statuses), statuses };
+}

@@ -1,0 +1,23 @@
+export const leg = {
+  bus: "バス",
+  train: "電車",
+  headsign: "{{name}}ゆき",
+  bay: { numbered: "{{bay}}番のりば", named: "{{bay}}のりば" },
+  platform: { numbered: "{{bay}}番線", named: "{{bay}}ホーム" },
+  station: "{{name}}駅",
+  stops_other: "{{count}}停留所",
+  stations_other: "{{count}}駅",
+  fare: "{{yen, number}}円",
+  metres: "{{metres, number}}m",
+  kilometres: "{{kilometres, number}}km",
+  about: "約{{amount}}",
+  live: {
+    onTime: "リアルタイム・定刻",
+    late: "リアルタイム・{{minutes}}遅れ",
+    early: "リアルタイム・{{minutes}}早め",
+  },
+  alert: "運行情報あり",
+  holidayUnconfirmed: "祝日ダイヤ未確認",
+  signalDriver: "運転手に合図して乗車",
+  separator: { phrase: "、", sentence: "。", fact: " · ", paragraph: "" },
+};

@@ -1,0 +1,23 @@
+export const leg = {
+  bus: "Xe buýt",
+  train: "Tàu",
+  headsign: "hướng {{name}}",
+  bay: { numbered: "Bến số {{bay}}", named: "Bến {{bay}}" },
+  platform: { numbered: "Sân ga số {{bay}}", named: "Sân ga {{bay}}" },
+  station: "Ga {{name}}",
+  stops_other: "{{count}} trạm",
+  stations_other: "{{count}} ga",
+  fare: "{{yen, number}} yên",
+  metres: "{{metres, number}} m",
+  kilometres: "{{kilometres, number}} km",
+  about: "khoảng {{amount}}",
+  live: {
+    onTime: "Trực tiếp · đúng giờ",
+    late: "Trực tiếp · trễ {{minutes}}",
+    early: "Trực tiếp · sớm {{minutes}}",
+  },
+  alert: "Có thông báo vận hành",
+  holidayUnconfirmed: "Giờ ngày lễ chưa xác nhận",
+  signalDriver: "Hãy vẫy tay để đón xe",
+  separator: { phrase: ", ", sentence: ". ", fact: " · ", paragraph: " " },
+};
