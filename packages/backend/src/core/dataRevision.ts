@@ -17,6 +17,6 @@ export async function markDataChanged(database: Database, transaction: Transacti
   await dataRevision(database).increment("revision", { where: {}, transaction });
 }
 
-export function readDataRevision(database: Database): Promise<number> {
-  return dataRevision(database).max("revision");
+export function readDataRevision(database: Database, transaction?: Transaction): Promise<number> {
+  return dataRevision(database).max("revision", { transaction });
 }

@@ -1,0 +1,45 @@
+import { walkMinutes } from "@sorosoro/contract";
+import type { Boarding, Ends, TimeWindow } from "./journey";
+import { BOARD_STRIDE, firstDepartureFrom, type Network, NEVER, type Schedule } from "./network";
+
+/** Every way to catch a first bus in the window that `isUseful` lets through, in no order. */
+export function findBoardings(
+  { callPattern, patternIsBus, poleStop }: Network,
+  schedule: Schedule,
+  { firstWalks, walkSpeedMpm }: Ends,
+  { leaveFrom, calmFrom, listUntil, lookUntil }: TimeWindow,
+  isUseful: (call: number, depart: number) => boolean,
+): Boarding[] {
+  const boardings: Boarding[] = [];
+  for (const { pole, metres } of firstWalks) {
+    const stop = poleStop[pole];
+    const stopMetres = firstWalks.find((nearer) => poleStop[nearer.pole] === stop)!.metres;
+    const walk = 60 * walkMinutes(metres, walkSpeedMpm);
+    const board = schedule.boardAt(pole);
+    const first = firstDepartureFrom(board, leaveFrom + walk);
+    for (let at = first; at < board.length && board[at] <= lookUntil; at += BOARD_STRIDE) {
+      const depart = board[at];
+      const call = board[at + 1];
+      if (!patternIsBus[callPattern[call]] || !isUseful(call, depart)) continue;
+      const leaveBy = depart - walk;
+      const rank = depart > listUntil ? NEVER : Math.max(0, calmFrom - leaveBy);
+      boardings.push({ run: board[at + 2], call, stop, stopMetres, metres, depart, leaveBy, rank });
+    }
+  }
+  return boardings;
+}
+
+/**
+ * Orders the ways to catch one bus, best first: with the margin, or else with the most slack; then
+ * the nearest stop; then the latest start. The poles of one stop count as equally near, so that
+ * nobody rides round a loop to save crossing the road.
+ */
+export function byChoice(a: Boarding, b: Boarding): number {
+  return (
+    a.rank - b.rank ||
+    a.stopMetres - b.stopMetres ||
+    b.leaveBy - a.leaveBy ||
+    a.metres - b.metres ||
+    b.call - a.call
+  );
+}

@@ -1,0 +1,69 @@
+/** Later than any time, and small enough that adding a few of them overflows nothing. */
+export const NEVER = 1 << 28;
+
+/**
+ * Where vehicles go, on whichever day. A pattern is a sequence of calls at poles, and calls are
+ * numbered through all patterns. A `…Start` array cuts another into lists: list `i` runs from
+ * `start[i]` up to `start[i + 1]`.
+ */
+export interface Network {
+  patternStart: Int32Array;
+  patternIsBus: Uint8Array;
+
+  callPattern: Int32Array;
+  callPole: Int32Array;
+  callBoards: Uint8Array;
+  callAlights: Uint8Array;
+  /** Seconds from the pattern's first call if every hop took the least that it ever does. */
+  callFastest: Int32Array;
+
+  /** By pole: the calls made there. */
+  poleCallStart: Int32Array;
+  poleCalls: Int32Array;
+  /** By pole: a number that the poles of one named stop share. */
+  poleStop: Int32Array;
+  /** By pole: 1 if `Schedule.allowsChange` must be asked about changes from it. */
+  poleHasRules: Uint8Array;
+
+  /** By pole: the poles within a change's walk, itself included. Both ways are alike. */
+  changeStart: Int32Array;
+  changePole: Int32Array;
+  changeMetres: Uint16Array;
+}
+
+/** One vehicle's passage along a pattern. */
+export interface Run {
+  /** It arrives at a call at `start + arrivals[row + call]`; at `NEVER` or later if it skips it. */
+  start: number;
+  row: number;
+  arrivals: Int32Array;
+  /** Runs that are one vehicle going on from trip to trip share this. */
+  vehicle: string | undefined;
+}
+
+/** How many numbers a departure takes on a board: its time, its call and its run. */
+export const BOARD_STRIDE = 3;
+
+/** When vehicles go, in seconds after one day's midnight. */
+export interface Schedule {
+  runs: readonly Run[];
+  /** Every departure that can be boarded at a pole, earliest first. */
+  boardAt(pole: number): Int32Array;
+  allowsChange(fromRun: number, fromCall: number, toRun: number, toCall: number): boolean;
+}
+
+/** Where on a board the first departure at or after a time is. */
+export function firstDepartureFrom(board: Int32Array, time: number): number {
+  let low = 0;
+  let high = board.length / BOARD_STRIDE;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (board[middle * BOARD_STRIDE] < time) low = middle + 1;
+    else high = middle;
+  }
+  return low * BOARD_STRIDE;
+}
+
+export function callsAt(network: Network, pole: number): Int32Array {
+  return network.poleCalls.subarray(network.poleCallStart[pole], network.poleCallStart[pole + 1]);
+}

@@ -1,0 +1,98 @@
+import type { Alert, LiveRide } from "@sorosoro/contract";
+import { Call, type Pole } from "../feeds/edition";
+import { type Network, NEVER } from "../planner/network";
+import type { DaySchedule } from "../timetable/daySchedule";
+import {
+  arrivalAt,
+  type DatedTrip,
+  departureAt,
+  scheduledArrival,
+  scheduledDeparture,
+  type TimedRun,
+  tripCallOf,
+} from "../timetable/timedRun";
+
+/** A run between two of the network's calls. */
+export interface TimedRide {
+  schedule: DaySchedule;
+  run: TimedRun;
+  board: number;
+  alight: number;
+}
+
+/** The part of a ride that is on one trip, between two of its pattern's calls. */
+export interface RidePart {
+  trip: DatedTrip;
+  board: number;
+  alight: number;
+}
+
+const STOPS = Call.boards | Call.alights | Call.booked;
+
+export function poleAt(run: TimedRun, call: number): Pole {
+  const { pattern, position } = tripCallOf(run, call);
+  return run.course.feed.edition.poles[pattern.poles[position]];
+}
+
+export function partsOf({ run, board, alight }: TimedRide): RidePart[] {
+  return run.trips
+    .filter(({ firstCall }) => firstCall < alight)
+    .map((trip) => ({
+      trip,
+      board: Math.max(0, board - trip.firstCall),
+      alight: Math.min(trip.pattern.poles.length - 1, alight - trip.firstCall),
+    }));
+}
+
+/** The calls after boarding at which the vehicle stops. A terminus that it runs through counts once. */
+export function stoppingCalls(ride: TimedRide): number[] {
+  const calls: number[] = [];
+  for (const { trip, board, alight } of partsOf(ride)) {
+    for (let position = board + 1; position <= alight; position++) {
+      const call = trip.firstCall + position;
+      if (trip.pattern.calls[position] & STOPS && arrivalAt(ride.run, call) < NEVER)
+        calls.push(call);
+    }
+  }
+  return calls;
+}
+
+export function liveOf({ schedule, run, board, alight }: TimedRide): LiveRide | undefined {
+  if (!run.trips.some(({ live }) => live)) return undefined;
+  const from = tripCallOf(run, board);
+  const delay = from.live?.calls[from.position].departureDelay;
+  const arrival = scheduledArrival(tripCallOf(run, alight));
+  if (delay === undefined && arrivalAt(run, alight) === arrival) return undefined;
+  return {
+    depart: schedule.format(scheduledDeparture(from) + (delay ?? 0)),
+    scheduledDepart: schedule.format(scheduledDeparture(from)),
+    scheduledArrive: schedule.format(arrival),
+  };
+}
+
+export function alertsOf(ride: TimedRide): Alert[] | undefined {
+  const { schedule, run } = ride;
+  const alerts = partsOf(ride).flatMap(({ trip: { pattern, trip }, board, alight }) =>
+    schedule.live.alertsFor({
+      edition: run.course.feed.edition,
+      pattern,
+      trip,
+      serviceDay: run.serviceDay,
+      board,
+      alight,
+      depart: schedule.instantOf(departureAt(run, ride.board)),
+      arrive: schedule.instantOf(arrivalAt(run, ride.alight)),
+    }),
+  );
+  return alerts.length > 0 ? [...new Set(alerts)] : undefined;
+}
+
+/** Where a vehicle boarded at `call` sets down at the stop where a ride ends, if it does. */
+export function callAtSameEnd(network: Network, ride: TimedRide, call: number): number | undefined {
+  const { callAlights, callPattern, callPole, poleStop } = network;
+  const stop = poleStop[callPole[ride.alight]];
+  for (let later = call + 1; callPattern[later] === callPattern[call]; later++) {
+    if (callAlights[later] && poleStop[callPole[later]] === stop) return later;
+  }
+  return undefined;
+}

@@ -1,0 +1,80 @@
+import { MAX_CHANGE_WALK_M, nameIn, type Place, straightMetres } from "@sorosoro/contract";
+import type { Station } from "../places/loadStations";
+import type { Boarding, TimeWindow } from "../planner/journey";
+import type { DaySchedule } from "../timetable/daySchedule";
+import { arrivalAt } from "../timetable/timedRun";
+import { lookAround, type Surroundings } from "./surroundings";
+
+const MAX_STATIONS = 3;
+const MAX_STATIONS_TRIED = 6;
+
+// No train is known, so these only rank stations: a local train's pace as the crow flies, and the
+// wait that each further line at a junction is likely to save.
+const TRAIN_METRES_PER_S = 8;
+const JUNCTION_BONUS_S = 180;
+const MAX_LINES_COUNTED = 5;
+
+/** By pole: when a first bus gets there soonest. */
+function arrivalsFrom(
+  { timetable }: Surroundings,
+  schedule: DaySchedule,
+  boardings: readonly Boarding[],
+): Map<number, number> {
+  const { callAlights, callPattern, callPole } = timetable.network;
+  const arrivals = new Map<number, number>();
+  const boarded = new Set<number>();
+  for (const { run, call: board } of boardings) {
+    if (boarded.has(board)) continue;
+    boarded.add(board);
+    for (let call = board + 1; callPattern[call] === callPattern[board]; call++) {
+      const arrival = arrivalAt(schedule.runs[run], call);
+      if (callAlights[call] && arrival < (arrivals.get(callPole[call]) ?? Infinity)) {
+        arrivals.set(callPole[call], arrival);
+      }
+    }
+  }
+  return arrivals;
+}
+
+/** The stations that a nearby bus reaches, by how soon a train from each might get the rider there. */
+export function onwardStations(
+  surroundings: Surroundings,
+  schedule: DaySchedule,
+  window: TimeWindow,
+  boardings: readonly Boarding[],
+): Place[] {
+  const { timetable, live, search } = surroundings;
+  const promise = new Map<Station, number>();
+  for (const [pole, arrival] of arrivalsFrom(surroundings, schedule, boardings)) {
+    for (const { station, metres } of timetable.stations.near(
+      timetable.poles[pole],
+      MAX_CHANGE_WALK_M,
+    )) {
+      const estimate =
+        arrival +
+        (60 * metres) / search.walkSpeedMpm +
+        straightMetres(station, search.destination) / TRAIN_METRES_PER_S -
+        JUNCTION_BONUS_S * Math.min(station.lineCount, MAX_LINES_COUNTED);
+      promise.set(station, Math.min(estimate, promise.get(station) ?? Infinity));
+    }
+  }
+
+  const places: Place[] = [];
+  for (const [station] of [...promise].sort(([, a], [, b]) => a - b).slice(0, MAX_STATIONS_TRIED)) {
+    // A tap searches for the station, so one is offered only if that search has an answer.
+    const { ends } = lookAround(timetable, live, { ...search, destination: station });
+    if (timetable.planner.plan(ends, schedule, window).listed.length === 0) continue;
+    const { id, lat, lon, names, municipality } = station;
+    places.push({
+      id,
+      kind: "station",
+      name: nameIn(names, search.language),
+      lat,
+      lon,
+      names,
+      municipality,
+    });
+    if (places.length === MAX_STATIONS) break;
+  }
+  return places;
+}

@@ -1,0 +1,24 @@
+import type { Station } from "../places/loadStations";
+import { Planner } from "../planner/planner";
+import { createWalking } from "../walking/createWalking";
+import { joinFeeds } from "./joinFeeds";
+import { cacheSchedules } from "./scheduleCache";
+import { indexStations } from "./stationIndex";
+import type { Timetable } from "./timetable";
+
+interface StoredData extends Pick<Timetable, "revision" | "editions" | "poles" | "streets"> {
+  stations: readonly Station[];
+}
+
+export async function buildTimetable(stored: StoredData): Promise<Timetable> {
+  const walking = createWalking(stored.poles, stored.streets);
+  const feeds = await joinFeeds(stored.editions, stored.poles, walking);
+  return {
+    ...stored,
+    ...feeds,
+    walking,
+    stations: indexStations(stored.stations),
+    planner: new Planner(feeds.network),
+    scheduleOn: cacheSchedules(feeds),
+  };
+}

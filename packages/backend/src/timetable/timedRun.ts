@@ -1,0 +1,148 @@
+import { type Day, HORIZON_MIN } from "@sorosoro/contract";
+import type { DayServices, Pattern } from "../feeds/edition";
+import { tripId } from "../feeds/tripDetails";
+import { NEVER, type Run } from "../planner/network";
+import type { LiveTimes, LiveTrip } from "../realtime/liveTimes";
+import type { Course } from "./courses";
+import { endOf, startOf, type Trip } from "./throughRunning";
+
+export const DAY_S = 86_400;
+/** A schedule reaches as far as a search made at the very end of its day does. */
+export const SCHEDULE_END_S: number = DAY_S + 60 * HORIZON_MIN;
+
+/** One of a feed's trips on one day. Times are in the seconds of the schedule that holds it. */
+export interface DatedTrip extends Trip {
+  tripId: string;
+  start: number;
+  /** The network's number for its first call. */
+  firstCall: number;
+  live: LiveTrip | undefined;
+}
+
+export interface TripCall extends DatedTrip {
+  /** An index into the pattern's calls. */
+  position: number;
+}
+
+export interface TimedRun extends Run {
+  course: Course;
+  serviceDay: Day;
+  holidayUnconfirmed: boolean;
+  trips: DatedTrip[];
+  /** Read as `arrivals` is. */
+  departures: Int32Array;
+}
+
+export function arrivalAt({ start, row, arrivals }: TimedRun, call: number): number {
+  return start + arrivals[row + call];
+}
+
+export function departureAt({ start, row, departures }: TimedRun, call: number): number {
+  return start + departures[row + call];
+}
+
+export function tripCallOf({ trips }: TimedRun, call: number): TripCall {
+  const trip = trips.findLast(({ firstCall }) => firstCall <= call)!;
+  return { ...trip, position: call - trip.firstCall };
+}
+
+export function scheduledArrival({ pattern, trip, start, position }: TripCall): number {
+  return start + pattern.arrivals[pattern.timings[trip] * pattern.poles.length + position];
+}
+
+export function scheduledDeparture({ pattern, trip, start, position }: TripCall): number {
+  return start + pattern.departures[pattern.timings[trip] * pattern.poles.length + position];
+}
+
+type Times = Pick<TimedRun, "start" | "row" | "arrivals" | "departures">;
+
+function storedTimes({ pattern, trip, start, firstCall }: DatedTrip): Times {
+  const row = pattern.timings[trip] * pattern.poles.length - firstCall;
+  return { start, row, arrivals: pattern.arrivals, departures: pattern.departures };
+}
+
+/**
+ * The times that a rider can count on. A late vehicle may catch up and an early one may be held, so
+ * it leaves at the earlier of its scheduled and live times and arrives at the later.
+ */
+function safeTimes(trips: readonly DatedTrip[]): Times {
+  const arrivals: number[] = [];
+  const departures: number[] = [];
+  let expected = -NEVER;
+  for (const trip of trips) {
+    const carriedDelay = Math.max(0, expected - scheduledDeparture({ ...trip, position: 0 }));
+    for (let position = 0; position < trip.pattern.poles.length; position++) {
+      const call = { ...trip, position };
+      const { arrivalDelay, departureDelay, skipped } = trip.live?.calls[position] ?? {};
+      if (skipped || trip.live?.cancelled) {
+        arrivals.push(NEVER);
+        departures.push(NEVER);
+        continue;
+      }
+      const lateBy = Math.max(0, arrivalDelay ?? departureDelay ?? carriedDelay);
+      expected = Math.max(expected, scheduledArrival(call) + lateBy);
+      arrivals.push(expected);
+      departures.push(scheduledDeparture(call) + Math.min(0, departureDelay ?? 0));
+      expected = Math.max(expected, scheduledDeparture(call) + (departureDelay ?? 0));
+    }
+    if (trip.live?.cancelled) expected = NEVER;
+  }
+  return {
+    start: 0,
+    row: -trips[0].firstCall,
+    arrivals: new Int32Array(arrivals),
+    departures: new Int32Array(departures),
+  };
+}
+
+/** One service day as a schedule sees it. */
+export interface ServiceDay extends DayServices {
+  day: Day;
+  /** Its midnight, in the schedule's seconds. */
+  midnight: number;
+}
+
+/** A course's runs on the schedule's own service day, or those of a neighbouring day that reach into it. */
+export function runsOf(
+  course: Course,
+  courseStart: number,
+  { day, midnight, running, holidayUnconfirmed, replacedLines }: ServiceDay,
+  liveTimes: LiveTimes,
+): TimedRun[] {
+  const { patterns } = course;
+  if (replacedLines?.has(patterns[0].line)) return [];
+  const vehicles = course.tripsWhen(running).filter((numbers) => {
+    const start = midnight + startOf({ pattern: patterns[0], trip: numbers[0] });
+    const end = midnight + endOf({ pattern: patterns.at(-1)!, trip: numbers.at(-1)! });
+    return midnight === 0 || (end >= 0 && start <= SCHEDULE_END_S);
+  });
+  return vehicles.map((numbers) => {
+    let nextCall = courseStart;
+    const trips = patterns.map((pattern, part): DatedTrip => {
+      const trip = numbers[part];
+      const firstCall = nextCall;
+      nextCall += pattern.poles.length;
+      const live = liveTimes.trips
+        .get(pattern)
+        ?.find((news) => news.trip === trip && news.serviceDay === day);
+      const start = midnight + pattern.starts[trip];
+      return { pattern, trip, tripId: tripId(pattern, trip), start, firstCall, live };
+    });
+    const [first] = trips;
+    const block = first.pattern.blocks?.[first.trip] ?? -1;
+    const { start, row, arrivals, departures } =
+      trips.length === 1 && !first.live ? storedTimes(first) : safeTimes(trips);
+    const vehicle = block < 0 ? undefined : `${block} ${course.feed.feedId}`;
+    return {
+      start,
+      row,
+      arrivals,
+      departures,
+      vehicle,
+      course,
+      serviceDay: day,
+      holidayUnconfirmed,
+      trips,
+    };
+  });
+}
