@@ -9,6 +9,11 @@ export const useSearch = create<Record<SearchEnd, Endpoint | undefined>>(() => (
   destination: undefined,
 }));
 
+/** Choosing the place that the other end holds swaps the two, so a search never goes nowhere. */
 export function setEndpoint(end: SearchEnd, endpoint: Endpoint | undefined): void {
-  useSearch.setState({ [end]: endpoint });
+  const other = end === "origin" ? "destination" : "origin";
+  useSearch.setState((search) => ({
+    [end]: endpoint,
+    [other]: endpoint && endpoint.id === search[other]?.id ? search[end] : search[other],
+  }));
 }

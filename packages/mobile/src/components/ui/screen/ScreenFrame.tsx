@@ -74,6 +74,7 @@ export function ScreenFrame({
       <Text
         variant={home && !stacked ? "title" : "heading"}
         role="heading"
+        aria-level={1}
         aria-label={spokenTitle}
       >
         {title}

@@ -52,7 +52,12 @@ export function Sheet({ title, onClose, holdOpen, onShow, children }: Props): Re
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
           >
             <View style={stacked ? styles.stackedHeader : styles.header}>
-              <Text variant="heading" role="heading" style={!stacked && styles.title}>
+              <Text
+                variant="heading"
+                role="heading"
+                aria-level={1}
+                style={!stacked && styles.title}
+              >
                 {title}
               </Text>
               <IconButton

@@ -21,6 +21,13 @@ export const common = {
     body: "Your saved places and settings are safe.",
     restart: "Start again",
   },
+  place: {
+    address: "Address",
+    station: "Station",
+    stop: "Bus stop",
+    current: "Current location",
+    approximate: "Centre of the area, not the house number",
+  },
   location: {
     approximate: "Your location is approximate, so the walk may be longer than shown.",
     denied: {

@@ -20,6 +20,13 @@ export const common = {
     body: "登録地点と設定はそのまま残っています。",
     restart: "最初からやり直す",
   },
+  place: {
+    address: "住所・施設",
+    station: "駅",
+    stop: "バス停",
+    current: "現在地",
+    approximate: "番地不明のため町の中心",
+  },
   location: {
     approximate: "おおよその現在地で検索しています。実際の徒歩時間は表示より長いことがあります。",
     denied: {

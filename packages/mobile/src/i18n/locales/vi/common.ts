@@ -20,6 +20,13 @@ export const common = {
     body: "Địa điểm đã lưu và cài đặt của bạn vẫn còn nguyên.",
     restart: "Bắt đầu lại",
   },
+  place: {
+    address: "Địa chỉ",
+    station: "Ga tàu",
+    stop: "Trạm xe buýt",
+    current: "Vị trí hiện tại",
+    approximate: "Giữa khu phố, chưa rõ số nhà",
+  },
   location: {
     approximate: "Vị trí của bạn chỉ là ước chừng, nên có thể phải đi bộ lâu hơn.",
     denied: {

@@ -1,0 +1,1 @@
+export { PlaceSearchView as default } from "@/features/place-search/components/PlaceSearchView";

@@ -1,0 +1,26 @@
+export const savedPlaces = {
+  title: "Saved places",
+  saveTitle: "Save this place",
+  save: "Save",
+  saveNamed: "Save {{name}}",
+  rename: "Rename",
+  renameNamed: "Rename {{name}}",
+  moveUp: "Move up",
+  moveDown: "Move down",
+  moved: "{{name}} is now number {{position}} of {{total}}",
+  delete: "Delete",
+  deleted: "Deleted {{name}}",
+  undo: "Undo",
+  help: "Tap a place to rename, move or delete it, or drag it by its handle.",
+  label: {
+    field: "Label",
+    example: "Home, Work, Clinic",
+    empty: "Enter a label.",
+    tooLong: "Use {{max}} characters or fewer.",
+  },
+  empty: {
+    title: "No saved places yet",
+    hint: "Search for a place and tap its star. Its buses are then one tap away.",
+    action: "Find a place",
+  },
+} as const;

@@ -1,0 +1,43 @@
+export const settings = {
+  title: "Settings",
+  speed: {
+    title: "Walking speed",
+    slow: "Slow",
+    normal: "Normal",
+    fast: "Fast",
+    value: "{{metres}} m/min",
+    spoken: "{{name}}, {{metres}} metres a minute",
+  },
+  margin: {
+    title: "Safety margin",
+    unit: "min",
+    less: "Shorten the margin",
+    more: "Lengthen the margin",
+    help: "Time to spare at the stop. A bus that leaves you less is marked “Tight”.",
+  },
+  language: { title: "Language", system: "System" },
+  device: "On this phone",
+  location: {
+    title: "Location permission",
+    unasked: "Not asked yet",
+    precise: "Allowed while using the app",
+    approximate: "Approximate location only",
+    denied: "Not allowed",
+    off: "Location is switched off",
+  },
+  history: {
+    clear: "Clear history",
+    none: "No recent searches",
+    count_one: "{{count}} recent search",
+    count_other: "{{count}} recent searches",
+    question: "Clear history?",
+    consequence: "Your recent searches will be removed from this phone. Saved places stay.",
+    cleared: "History cleared",
+  },
+  about: {
+    title: "About",
+    sources: "About data sources",
+    sourcesDetail: "Who publishes the timetables",
+    version: "Sorosoro {{version}}",
+  },
+} as const;

@@ -1,0 +1,26 @@
+export const savedPlaces = {
+  title: "登録地点",
+  saveTitle: "この場所を登録",
+  save: "保存",
+  saveNamed: "{{name}}を登録",
+  rename: "名前変更",
+  renameNamed: "{{name}}の名前を変更",
+  moveUp: "上へ",
+  moveDown: "下へ",
+  moved: "{{name}}を{{total}}件中{{position}}番目に移動しました",
+  delete: "削除",
+  deleted: "「{{name}}」を削除しました",
+  undo: "元に戻す",
+  help: "タップで名前の変更・移動・削除、つまみのドラッグで並べ替えができます。",
+  label: {
+    field: "登録名",
+    example: "自宅、職場、病院など",
+    empty: "登録名を入力してください。",
+    tooLong: "{{max}}文字以内で入力してください。",
+  },
+  empty: {
+    title: "登録地点はまだありません",
+    hint: "場所を検索して星をタップすると、次からワンタップでバスを調べられます。",
+    action: "場所を検索",
+  },
+};

@@ -1,0 +1,42 @@
+export const settings = {
+  title: "設定",
+  speed: {
+    title: "歩く速さ",
+    slow: "ゆっくり",
+    normal: "標準",
+    fast: "速め",
+    value: "{{metres}}m/分",
+    spoken: "{{name}}、分速{{metres}}メートル",
+  },
+  margin: {
+    title: "余裕時間",
+    unit: "分",
+    less: "余裕時間を短くする",
+    more: "余裕時間を長くする",
+    help: "バス停に着いてから発車までの時間です。これより短い便は、余裕の少ない便として扱います。",
+  },
+  language: { title: "言語", system: "端末の設定" },
+  device: "この端末",
+  location: {
+    title: "位置情報の許可",
+    unasked: "未設定",
+    precise: "アプリの使用中のみ許可",
+    approximate: "おおよその位置のみ許可",
+    denied: "許可されていません",
+    off: "位置情報がオフです",
+  },
+  history: {
+    clear: "履歴を消去",
+    none: "検索履歴はありません",
+    count_other: "検索履歴 {{count}}件",
+    question: "履歴を消去しますか？",
+    consequence: "この端末の検索履歴をすべて消去します。登録地点は残ります。",
+    cleared: "履歴を消去しました",
+  },
+  about: {
+    title: "このアプリについて",
+    sources: "データの出典",
+    sourcesDetail: "時刻表の提供元とライセンス",
+    version: "そろそろ {{version}}",
+  },
+};

@@ -1,0 +1,26 @@
+export const savedPlaces = {
+  title: "Địa điểm đã lưu",
+  saveTitle: "Lưu địa điểm này",
+  save: "Lưu",
+  saveNamed: "Lưu {{name}}",
+  rename: "Đổi tên",
+  renameNamed: "Đổi tên {{name}}",
+  moveUp: "Lên",
+  moveDown: "Xuống",
+  moved: "Đã chuyển {{name}} đến vị trí {{position}} trên {{total}}",
+  delete: "Xóa",
+  deleted: "Đã xóa {{name}}",
+  undo: "Hoàn tác",
+  help: "Chạm vào địa điểm để đổi tên, di chuyển hay xóa, hoặc kéo để sắp xếp.",
+  label: {
+    field: "Tên gợi nhớ",
+    example: "Nhà, Công ty, Phòng khám",
+    empty: "Hãy nhập tên gợi nhớ.",
+    tooLong: "Hãy nhập tối đa {{max}} ký tự.",
+  },
+  empty: {
+    title: "Chưa lưu địa điểm nào",
+    hint: "Tìm một địa điểm rồi chạm vào ngôi sao. Lần sau chỉ cần một chạm là thấy xe buýt.",
+    action: "Tìm địa điểm",
+  },
+};

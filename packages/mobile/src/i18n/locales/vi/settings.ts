@@ -1,0 +1,42 @@
+export const settings = {
+  title: "Cài đặt",
+  speed: {
+    title: "Tốc độ đi bộ",
+    slow: "Chậm",
+    normal: "Vừa",
+    fast: "Nhanh",
+    value: "{{metres}} m/phút",
+    spoken: "{{name}}, {{metres}} mét mỗi phút",
+  },
+  margin: {
+    title: "Thời gian dự phòng",
+    unit: "phút",
+    less: "Giảm thời gian dự phòng",
+    more: "Tăng thời gian dự phòng",
+    help: "Thời gian còn dư khi bạn tới trạm. Chuyến nào dư ít hơn sẽ được coi là sát giờ.",
+  },
+  language: { title: "Ngôn ngữ", system: "Theo hệ thống" },
+  device: "Trên máy này",
+  location: {
+    title: "Quyền truy cập vị trí",
+    unasked: "Chưa hỏi",
+    precise: "Cho phép khi dùng ứng dụng",
+    approximate: "Chỉ vị trí ước chừng",
+    denied: "Không cho phép",
+    off: "Dịch vụ vị trí đang tắt",
+  },
+  history: {
+    clear: "Xóa lịch sử",
+    none: "Chưa có lượt tìm kiếm nào",
+    count_other: "{{count}} lượt tìm kiếm gần đây",
+    question: "Xóa lịch sử?",
+    consequence: "Các lượt tìm kiếm gần đây sẽ bị xóa khỏi máy này. Địa điểm đã lưu vẫn được giữ.",
+    cleared: "Đã xóa lịch sử",
+  },
+  about: {
+    title: "Giới thiệu",
+    sources: "Nguồn dữ liệu",
+    sourcesDetail: "Đơn vị công bố lịch chạy xe",
+    version: "Sorosoro {{version}}",
+  },
+};
