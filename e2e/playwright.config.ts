@@ -1,0 +1,36 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { defineConfig } from "@playwright/test";
+import { OUTPUT_DIR } from "./harness/outputDir";
+
+const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const MAC_APPS = ["Chromium", "Google Chrome"];
+
+function findChromium() {
+  const found = [
+    ...(process.env.PATH ?? "")
+      .split(path.delimiter)
+      .flatMap((folder) => CHROMIUM_NAMES.map((name) => path.join(folder, name))),
+    ...MAC_APPS.map((name) => `/Applications/${name}.app/Contents/MacOS/${name}`),
+  ].find((file) => existsSync(file));
+  if (!found) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+  return found;
+}
+
+export default defineConfig({
+  globalSetup: "./harness/serveApp.ts",
+  outputDir: path.join(OUTPUT_DIR, "results"),
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "Asia/Tokyo",
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+  },
+});
