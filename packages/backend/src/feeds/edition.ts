@@ -9,8 +9,16 @@ export interface Edition {
   poles: Pole[];
   lines: Line[];
   headsigns: Names[];
+  notes: string[];
   patterns: Pattern[];
   changeRules: ChangeRule[];
+  services: Service[];
+  /** The last day that `calendar_dates.txt` lists, if it changes the service on national holidays. */
+  holidaysListedUntil?: Day;
+  /** Fare tables, in yen: one fare for every ride, or one for each pair of calls. See `rideFare`. */
+  fares: Uint16Array[];
+  /** Encoded polylines. */
+  shapes: string[];
 }
 
 export interface Operator {
@@ -25,11 +33,13 @@ export interface Pole extends Point {
   /** The stop's name, which is its parent's where the pole's own is only a bay. */
   names: Names;
   bay?: string;
+  parentId?: string;
 }
 
 export interface Line {
   id: string;
   mode: "bus" | "train";
+  routeType: number;
   /** As on the front of the vehicle. */
   names: Names;
   operator: number;
@@ -44,13 +54,18 @@ export const Call = {
   signalDriver: 4,
   /** Boarding needs a booking. */
   booked: 8,
-  /** The feed leaves the time blank. */
+  /** The feed leaves the time blank, or gives only an interval between vehicles. */
   estimated: 16,
 } as const;
 
-/** The trips of a line that make the same calls, on whichever days. */
+/**
+ * The trips of a line that make the same calls, on whichever days, earliest start first. Equal
+ * arrays are shared between patterns, so none may be changed.
+ */
 export interface Pattern {
   line: number;
+  /** Its trips' `direction_id`. */
+  direction?: number;
 
   /** By call: the pole, its `Call` bits, the headsign shown there, and its `stop_sequence`. */
   poles: Int32Array;
@@ -71,6 +86,29 @@ export interface Pattern {
   services: Int32Array;
   /** By trip: a number that the edition's trips of one `block_id` share, or -1. */
   blocks?: Int32Array;
+
+  /** Its trips' ids run together, and where each ends: see `tripId`. */
+  tripIdText: string;
+  tripIdEnds: Int32Array;
+  /** By trip: its note, or -1. */
+  notes?: Int32Array;
+  /** Its fare table. */
+  fares?: number;
+  /** Its shape and, by call, the point of the shape at which it is made. */
+  shape?: number;
+  shapePoints?: Int32Array;
+}
+
+/** The days on which some trips run. */
+export interface Service {
+  /** A bit for each day of the week from Sunday's, the lowest, between its first and last days. */
+  weekdays: number;
+  firstDay: Day;
+  lastDay: Day;
+  added: Day[];
+  removed: Day[];
+  /** What a standard Japanese `service_id` says of national holidays. */
+  onHolidays?: "runs" | "rests" | "asUsual";
 }
 
 /** What `transfers.txt` says of changing from one pole to another. */
@@ -92,11 +130,17 @@ export interface DayServices {
   running: Uint8Array;
   /** Sunday's service stands in for a holiday that the feed doesn't list yet. */
   holidayUnconfirmed: boolean;
+  /** Lines to leave out, because another feed has the same trips today. Nearly always absent. */
+  replacedLines?: ReadonlySet<number>;
 }
 
 /** An edition as a server holds it, among all the others. */
 export interface LoadedEdition {
+  /** Names this very content among all that is ever stored. */
+  key: string;
   feedId: string;
+  /** Every feed that holds this timetable, its own first. */
+  sameTimetable: readonly string[];
   /** The same object from one load to the next, for as long as it stays stored. */
   edition: Edition;
   /** Nothing on a day that it doesn't cover, or on which another edition is used in its place. */

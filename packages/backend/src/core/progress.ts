@@ -1,0 +1,8 @@
+/** How far a long job has come, in any unit. */
+export interface Progress {
+  step: string;
+  done?: number;
+  total?: number;
+}
+
+export type OnProgress = (progress: Progress) => void;

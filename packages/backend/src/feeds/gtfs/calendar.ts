@@ -1,0 +1,71 @@
+import type { Service } from "../edition";
+import { FeedError, type RowError } from "./feedError";
+import type { FeedTables } from "./feedTables";
+import { DATE, FLAG, wholeNumber } from "./fieldValues";
+import { readRecords, type Records } from "./records";
+import type { Row } from "./row";
+import { impliedHolidays } from "./standardServices";
+
+const WEEKDAYS = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
+const EXCEPTION_TYPE = wholeNumber(1, 2);
+const ADDED = 1;
+
+function readWeek(row: Row): Service {
+  const weekdays = WEEKDAYS.reduce((bits, day, bit) => bits | (row.required(day, FLAG) << bit), 0);
+  const firstDay = row.required("start_date", DATE);
+  const lastDay = row.required("end_date", DATE);
+  if (lastDay < firstDay) row.refuse("end_date is before start_date");
+  return { weekdays, firstDay, lastDay, added: [], removed: [] };
+}
+
+async function readExceptions(tables: FeedTables, services: Records<Service>): Promise<void> {
+  let balance = 0;
+  let firstError: RowError | undefined;
+  await tables.read(
+    {
+      file: "calendar_dates.txt",
+      columns: ["service_id", "date", "exception_type"],
+      optional: true,
+    },
+    (row) => {
+      const id = row.requiredText("service_id");
+      const day = row.required("date", DATE);
+      const list = row.required("exception_type", EXCEPTION_TYPE) === ADDED ? "added" : "removed";
+      if (!services.byId.has(id)) {
+        services.byId.set(id, { weekdays: 0, firstDay: 0, lastDay: -1, added: [], removed: [] });
+      }
+      services.get(id)?.[list].push(day);
+      balance++;
+    },
+    (_row, error) => {
+      firstError ??= error;
+      balance--;
+    },
+  );
+  // Skipping these rows loses no trip, so nothing else would stop a feed with no holidays left.
+  if (firstError && balance <= 0) throw new FeedError(firstError.message);
+}
+
+export async function readServices(tables: FeedTables): Promise<Records<Service>> {
+  if (!tables.has("calendar.txt") && !tables.has("calendar_dates.txt")) {
+    throw new FeedError("calendar.txt and calendar_dates.txt are both missing");
+  }
+  const columns = ["service_id", ...WEEKDAYS, "start_date", "end_date"];
+  const services = await readRecords(
+    tables,
+    { file: "calendar.txt", id: "service_id", columns, optional: true },
+    readWeek,
+  );
+  await readExceptions(tables, services);
+
+  const ids = [...services.byId.keys()];
+  const implied = impliedHolidays(ids);
+  for (const [index, id] of ids.entries()) {
+    const service = services.get(id);
+    if (!service) continue;
+    if (implied[index]) service.onHolidays = implied[index];
+    service.added.sort((a, b) => a - b);
+    service.removed.sort((a, b) => a - b);
+  }
+  return services;
+}

@@ -1,0 +1,21 @@
+/** Gives each distinct value an index, in the order in which they are met. */
+export class Numbering<Value> {
+  readonly values: Value[] = [];
+  private readonly indexes = new Map<unknown, number>();
+
+  indexOf(value: Value, key: unknown = value): number {
+    return remember(this.indexes, key, () => this.values.push(value) - 1);
+  }
+}
+
+/** The value under a key, which is made on first use. */
+export function remember<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
+  let value = known.get(key);
+  if (value === undefined) known.set(key, (value = make()));
+  return value;
+}
+
+/** Equal for arrays with equal contents, so that they can be keys of a map. */
+export function contentKey({ buffer, byteOffset, byteLength }: ArrayBufferView): string {
+  return Buffer.from(buffer, byteOffset, byteLength).toString("latin1");
+}
