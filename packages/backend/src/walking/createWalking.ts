@@ -1,32 +1,107 @@
-import { DETOUR_FACTOR, estimatedWalkMetres, type Point } from "@sorosoro/contract";
+import polyline, { type LatLngTuple } from "@googlemaps/polyline-codec";
+import {
+  DETOUR_FACTOR,
+  estimatedWalkMetres,
+  MAX_CHANGE_WALK_M,
+  type Point,
+  straightMetres,
+} from "@sorosoro/contract";
 import type { Streets } from "./loadStreets";
+import { nearestStreet } from "./network/nearestStreet";
+import type { Snap } from "./network/snap";
+import { StreetSearch, type Way } from "./network/streetSearch";
+import { wayPoints } from "./network/wayPoints";
 import { PoleIndex } from "./poleIndex";
-import type { Walking, WalkToPole } from "./walking";
+import type { PolesNear, Walk, Walking, WalkToPole } from "./walking";
 
-export function createWalking(poles: readonly Point[], _streets?: Streets): Walking {
+/** Further than this from any street, there is no telling which way someone would go. */
+const DOOR_TO_STREET_M = 250;
+
+const NO_STREETS: Streets = { tiles: new Map(), bounds: [], versions: new Map(), poleSnaps: [] };
+
+/** The most centimetres that round to this many metres. */
+function cmUpTo(metres: number): number {
+  return 100 * Math.floor(metres) + 49;
+}
+
+function wholeMetres(cm: number): number {
+  return Math.round(cm / 100);
+}
+
+export function createWalking(poles: readonly Point[], streets: Streets = NO_STREETS): Walking {
   const index = new PoleIndex(poles);
-  const noPath = (): undefined => undefined;
+  const { tiles, poleSnaps } = streets;
 
-  function estimatedWalks(point: Point, maxMetres: number): WalkToPole[] {
+  function walksFrom(
+    point: Point,
+    from: Snap | undefined,
+    maxMetres: number,
+    ways?: Map<number, Way>,
+  ): WalkToPole[] {
+    const near = index.around(point, (maxMetres + 1) / (from ? 1 : DETOUR_FACTOR));
+    const search = from && near.length > 0 && new StreetSearch(tiles, from, cmUpTo(maxMetres));
     const walks: WalkToPole[] = [];
-    for (const pole of index.around(point, (maxMetres + 1) / DETOUR_FACTOR)) {
-      const metres = estimatedWalkMetres(point, poles[pole]);
-      if (metres <= maxMetres) walks.push({ pole, metres, alongStreets: false });
+    for (const pole of near) {
+      const to = poleSnaps[pole];
+      if (search && to) {
+        const way = search.wayTo(to);
+        if (!way) continue;
+        walks.push({ pole, metres: wholeMetres(way.cm), alongStreets: true });
+        ways?.set(pole, way);
+      } else {
+        const metres = estimatedWalkMetres(point, poles[pole]);
+        if (metres <= maxMetres) walks.push({ pole, metres, alongStreets: false });
+      }
     }
     return walks;
   }
 
+  function polesNear(point: Point, maxMetres: number): PolesNear {
+    const ways = new Map<number, Way>();
+    const from = nearestStreet(streets, point, DOOR_TO_STREET_M);
+    const pathsBy = (pointsOf: (way: Way) => LatLngTuple[]): PolesNear["pathTo"] => {
+      const paths = new Map<number, string>();
+      return (pole) => {
+        const way = ways.get(pole);
+        if (way && !paths.has(pole)) paths.set(pole, polyline.encode(pointsOf(way)));
+        return paths.get(pole);
+      };
+    };
+    return {
+      walks: walksFrom(point, from, maxMetres, ways),
+      pathTo: pathsBy(wayPoints),
+      pathFrom: pathsBy((way) => wayPoints(way).reverse()),
+    };
+  }
+
+  function between(start: Point, end: Point, maxMetres: number): Walk | undefined {
+    if (straightMetres(start, end) > maxMetres + 1) return undefined;
+    const from = nearestStreet(streets, start, DOOR_TO_STREET_M);
+    const to = from && nearestStreet(streets, end, DOOR_TO_STREET_M);
+    let metres = estimatedWalkMetres(start, end);
+    if (from && to) {
+      const search = new StreetSearch(tiles, from, cmUpTo(maxMetres), to);
+      const way = search.wayTo(to);
+      if (way) return { metres: wholeMetres(way.cm), alongStreets: true };
+      if (search.unknownCm === Infinity) return undefined;
+      // The way may be through streets that aren't known, but those that are rule a short one out.
+      metres = Math.max(metres, wholeMetres(search.unknownCm));
+    }
+    return metres <= maxMetres ? { metres, alongStreets: false } : undefined;
+  }
+
+  function pathBetweenPoles(fromPole: number, toPole: number): string | undefined {
+    const from = poleSnaps[fromPole];
+    const to = poleSnaps[toPole];
+    const way =
+      from && to && new StreetSearch(tiles, from, cmUpTo(MAX_CHANGE_WALK_M), to).wayTo(to);
+    return way && polyline.encode(wayPoints(way));
+  }
+
   return {
-    polesNear: (point, maxMetres) => ({
-      walks: estimatedWalks(point, maxMetres),
-      pathTo: noPath,
-      pathFrom: noPath,
-    }),
-    polesNearPole: (pole, maxMetres) => estimatedWalks(poles[pole], maxMetres),
-    between(from, to, maxMetres) {
-      const metres = estimatedWalkMetres(from, to);
-      return metres <= maxMetres ? { metres, alongStreets: false } : undefined;
-    },
-    pathBetweenPoles: noPath,
+    polesNear,
+    polesNearPole: (pole, maxMetres) => walksFrom(poles[pole], poleSnaps[pole], maxMetres),
+    between,
+    pathBetweenPoles,
   };
 }

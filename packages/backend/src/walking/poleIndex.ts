@@ -1,5 +1,6 @@
-import { METRES_PER_DEGREE, type Point, RADIANS_PER_DEGREE } from "@sorosoro/contract";
+import type { Point } from "@sorosoro/contract";
 import KDBush from "kdbush";
+import { boundsAround } from "./bounds";
 
 export class PoleIndex {
   private readonly tree: KDBush;
@@ -11,11 +12,10 @@ export class PoleIndex {
   }
 
   /** Every pole within `metres` in a straight line, and some a little further. */
-  around({ lat, lon }: Point, metres: number): number[] {
-    const height = metres / METRES_PER_DEGREE;
-    const width = height / Math.cos(Math.min(90, Math.abs(lat) + height) * RADIANS_PER_DEGREE);
-    const wrapsAround = Math.abs(lon) + width > 180;
-    const [west, east] = wrapsAround ? [-180, 180] : [lon - width, lon + width];
-    return this.tree.range(west, lat - height, east, lat + height);
+  around(point: Point, metres: number): number[] {
+    const { west, south, east, north } = boundsAround(point, metres);
+    return west < -180 || east > 180
+      ? this.tree.range(-180, south, 180, north)
+      : this.tree.range(west, south, east, north);
   }
 }

@@ -1,0 +1,26 @@
+import { Command } from "commander";
+import type { Database } from "../../core/database";
+import { withLocalFile } from "../../core/download";
+import { importStreets, type StreetsReport } from "../../walking/importStreets";
+import { loadEach } from "../loadEach";
+
+function summary({ wayCount, landmarkCount, dataDate, replaced }: StreetsReport): string {
+  return [
+    `${wayCount.toLocaleString("en")} streets and paths, ${landmarkCount.toLocaleString("en")} landmarks`,
+    dataDate ? `, as of ${dataDate}` : "",
+    replaced.length > 0 ? `, in place of the earlier ${replaced.join(" and ")}` : "",
+  ].join("");
+}
+
+export function streetsCommand(database: Database): Command {
+  return new Command("streets")
+    .description("load the walking network and landmarks from OpenStreetMap extracts")
+    .argument("<file...>", ".osm.pbf files or their addresses")
+    .action((inputs: string[]) =>
+      loadEach(inputs, async (input, onProgress) => {
+        const load = (path: string): Promise<StreetsReport> =>
+          importStreets(database, path, onProgress);
+        return summary(await withLocalFile(input, load, { onProgress }));
+      }),
+    );
+}
