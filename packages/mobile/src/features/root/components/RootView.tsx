@@ -5,6 +5,7 @@ import * as SystemUI from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
+import { TripKeeper } from "@/features/trip/components/TripKeeper";
 import { useTheme } from "@/theme/ThemeProvider";
 import { useStartUp } from "../hooks/useStartUp";
 import { FailedSaveNote } from "./FailedSaveNote";
@@ -34,6 +35,7 @@ export function RootView(): ReactNode {
         }}
       />
       <FailedSaveNote />
+      <TripKeeper />
     </GestureHandlerRootView>
   );
 }

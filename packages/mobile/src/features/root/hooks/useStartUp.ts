@@ -1,5 +1,6 @@
 import { useLocales } from "expo-localization";
 import { useEffect, useLayoutEffect, useState } from "react";
+import { useTracking } from "@/features/trip/store/tripStore";
 import { chooseLanguage } from "@/i18n/chooseLanguage";
 import { i18n } from "@/i18n/i18n";
 import { clockStore } from "@/store/clockStore";
@@ -7,7 +8,7 @@ import { useHistory } from "@/store/historyStore";
 import { useSavedPlaces } from "@/store/savedPlacesStore";
 import { useSettings } from "@/store/settingsStore";
 
-const STORED = [clockStore, useHistory, useSavedPlaces, useSettings];
+const STORED = [clockStore, useHistory, useSavedPlaces, useSettings, useTracking];
 
 /** Reads what is kept on the device and follows the language setting. True once screens may show. */
 export function useStartUp(): boolean {

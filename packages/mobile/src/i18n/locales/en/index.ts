@@ -1,6 +1,7 @@
 import { common } from "./common";
 import { home } from "./home";
 import { leg } from "./leg";
+import { legal } from "./legal";
 import { map } from "./map";
 import { placeSearch } from "./placeSearch";
 import { results } from "./results";
@@ -15,6 +16,7 @@ export const en = {
   common,
   home,
   leg,
+  legal,
   map,
   placeSearch,
   results,

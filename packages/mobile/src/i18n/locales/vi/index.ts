@@ -3,6 +3,7 @@ import type { en } from "../en";
 import { common } from "./common";
 import { home } from "./home";
 import { leg } from "./leg";
+import { legal } from "./legal";
 import { map } from "./map";
 import { placeSearch } from "./placeSearch";
 import { results } from "./results";
@@ -17,6 +18,7 @@ export const vi: Translation<typeof en> = {
   common,
   home,
   leg,
+  legal,
   map,
   placeSearch,
   results,

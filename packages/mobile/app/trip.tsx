@@ -1,0 +1,1 @@
+export { TripView as default } from "@/features/trip/components/TripView";

@@ -1,0 +1,20 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+/** Every `*.test.tsx` runs twice: as an iPhone and as an Android phone. */
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ["**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/setUpPhone.ts"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    // Lucide gives React Native its icons as .mjs files.
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("|expo|", "|expo|lucide-react-native|"),
+    ),
+  })),
+};

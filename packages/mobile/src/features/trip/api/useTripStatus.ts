@@ -1,0 +1,27 @@
+import {
+  type RidesRequest,
+  type RouteOption,
+  type TripStatusReply,
+  tripStatusReplySchema,
+} from "@sorosoro/contract";
+import { useQuery } from "@tanstack/react-query";
+import { callApi } from "@/api/client";
+import { useServices } from "@/services/services";
+
+const REFRESH_MS = 30_000;
+
+/** The latest word on an option's rides, asked for while the app is open. Only their ids are sent. */
+export function useTripStatus(option: RouteOption): TripStatusReply | undefined {
+  const { api } = useServices();
+  const data: RidesRequest = { rideIds: option.legs.flatMap(({ rideId }) => rideId ?? []) };
+  return useQuery({
+    queryKey: ["trip-status", data],
+    queryFn: ({ signal }) =>
+      callApi(api, { method: "POST", url: "/trip-status", data, signal }, tripStatusReplySchema),
+    enabled: data.rideIds.length > 0,
+    refetchInterval: REFRESH_MS,
+    refetchOnWindowFocus: true,
+    // A reply kept from an earlier look at these rides would undo a newer search's times.
+    gcTime: 0,
+  }).data;
+}

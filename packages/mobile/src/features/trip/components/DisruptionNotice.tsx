@@ -1,0 +1,29 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/button/Button";
+import { Notice } from "@/components/ui/notice/Notice";
+import { useLanguage } from "@/i18n/i18n";
+import type { Disruption } from "../lib/disruption";
+import { disruptionWords } from "../lib/disruptionWords";
+
+interface Props {
+  disruption: Disruption;
+  announce?: boolean;
+  onSearchAgain: () => void;
+}
+
+export function DisruptionNotice({ disruption, announce, onSearchAgain }: Props): ReactNode {
+  const { t } = useTranslation("trip");
+  const isCertain = disruption.kind === "cancelled" || disruption.kind === "stop_skipped";
+  return (
+    <Notice
+      announce={announce}
+      icon={TriangleAlert}
+      tone={isCertain ? "danger" : "tight"}
+      {...disruptionWords(disruption, useLanguage())}
+    >
+      <Button label={t("searchAgain")} onPress={onSearchAgain} />
+    </Notice>
+  );
+}

@@ -1,0 +1,25 @@
+import { beforeEach, jest } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import "@shopify/flash-list/jestSetup";
+import "expo-router/testing-library";
+import { NativeModules } from "react-native";
+import { allowed, notifyKit, systemSettings, tripActivity } from "./nativeModules";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+// The two set-up files above replace these with mocks that lack exports which the app uses.
+jest.dontMock("@shopify/flash-list");
+jest.dontMock("react-native-reanimated");
+
+NativeModules.NotifeeApiModule = notifyKit;
+Object.assign(globalThis.expo.modules, { TripActivity: tripActivity });
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+  Object.assign(systemSettings, allowed());
+});
