@@ -5,6 +5,21 @@ export const sources: Migration = {
   name: "003-sources",
   async up({ context: { schema, transaction } }) {
     await schema.createTable(
+      "feed_sources",
+      {
+        feed_id: { type: DataTypes.TEXT, primaryKey: true },
+        catalogue: DataTypes.TEXT,
+        credit: { type: DataTypes.JSONB, allowNull: false, defaultValue: {} },
+        prefecture: DataTypes.SMALLINT,
+        files: { type: DataTypes.JSONB, allowNull: false, defaultValue: [] },
+        problem: DataTypes.TEXT,
+        synced_at: DataTypes.DATE,
+        listed_live_urls: DataTypes.ARRAY(DataTypes.TEXT),
+        own_live_urls: DataTypes.ARRAY(DataTypes.TEXT),
+      },
+      { transaction },
+    );
+    await schema.createTable(
       "map_sources",
       {
         kind: { type: DataTypes.TEXT, primaryKey: true },
