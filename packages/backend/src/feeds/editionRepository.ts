@@ -1,9 +1,8 @@
 import { type Day, parseDay } from "@sorosoro/contract";
 import type { Transaction, WhereOptions } from "sequelize";
 import type { Database } from "../core/database";
-import type { Edition } from "./edition";
 import { type EditionRow, feedModels } from "./models";
-import { unpackEdition } from "./packedEdition";
+import type { PackedEdition } from "./packedEdition";
 
 export interface StoredEdition extends Omit<EditionRow, "firstDay" | "lastDay" | "squares"> {
   firstDay: Day;
@@ -29,16 +28,16 @@ export async function findEditions(
   }));
 }
 
-export async function readEdition(
+export async function readPackedEdition(
   database: Database,
   transaction: Transaction | undefined,
   id: number,
-): Promise<Edition> {
+): Promise<PackedEdition> {
   const row = await feedModels(database).contents.findByPk(id, {
     transaction,
     rejectOnEmpty: true,
   });
-  return unpackEdition(row.dataValues);
+  return row.dataValues;
 }
 
 /**

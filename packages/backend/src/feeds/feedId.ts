@@ -3,8 +3,8 @@ import { unescape } from "node:querystring";
 import type { Transaction } from "sequelize";
 import type { Database } from "../core/database";
 import { isUrl, withoutSecrets } from "../core/download";
+import { InputError, quote } from "../core/inputError";
 import { findEditions } from "./editionRepository";
-import { FeedError, quote } from "./gtfs/feedError";
 import type { EditionSummary } from "./models";
 
 const LONGEST_ID = 120;
@@ -12,7 +12,7 @@ const LONGEST_NAME = 60;
 
 export function checkFeedId(id: string): void {
   if (id.length <= LONGEST_ID && /^[^\s\p{C}]+$/u.test(id)) return;
-  throw new FeedError(
+  throw new InputError(
     `${quote(id)} can't be a feed's id: use 1 to ${LONGEST_ID} characters and no spaces`,
   );
 }
@@ -28,18 +28,18 @@ export function feedNameOf(input: string): string {
 }
 
 /**
- * The first of `gtfs`, `gtfs-2`, `gtfs-3`… that is among `twins`, the feeds that hold this
- * timetable, or else the first that is free.
+ * The first of `gtfs`, `gtfs-2`, `gtfs-3`… that is among the feeds with a `similar` timetable, or
+ * else the first that is free.
  */
 export async function chooseFeedId(
   database: Database,
   transaction: Transaction,
   name: string,
   summary: EditionSummary,
-  twins: ReadonlySet<string>,
+  similar: readonly string[],
 ): Promise<string> {
-  const twin = [...twins].sort().find((id) => id === name || id.replace(/-\d{1,3}$/, "") === name);
-  if (twin) return twin;
+  const own = similar.toSorted().find((id) => id === name || id.replace(/-\d{1,3}$/, "") === name);
+  if (own) return own;
 
   // Feeds of ferries alone leave nothing to compare but their publishers.
   const isAlike = ({ tripCount, publisher }: EditionSummary): boolean =>

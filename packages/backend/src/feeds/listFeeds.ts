@@ -1,7 +1,7 @@
 import type { Transaction } from "sequelize";
 import type { Database } from "../core/database";
+import { remember } from "../core/remember";
 import { findEditions, type StoredEdition } from "./editionRepository";
-import { remember } from "./numbering";
 
 export interface StoredFeed {
   id: string;

@@ -1,10 +1,11 @@
 import type { Day } from "@sorosoro/contract";
 import type { Transaction } from "sequelize";
 import type { Database } from "../core/database";
+import { remember } from "../core/remember";
 import type { DayServices, Edition, LoadedEdition } from "./edition";
-import { findEditions, readEdition, type StoredEdition } from "./editionRepository";
+import { findEditions, readPackedEdition, type StoredEdition } from "./editionRepository";
 import { feedModels, type OverlapRow } from "./models";
-import { remember } from "./numbering";
+import { type PackedEdition, unpackEdition } from "./packedEdition";
 import { servicesOf } from "./serviceDays";
 import { isInForce, isNewer } from "./succession";
 
@@ -16,9 +17,6 @@ interface Member extends StoredEdition {
   /** Its lines that an otherwise different feed publishes too. */
   sharedLines: { own: number[]; other: Member; theirs: number[] }[];
 }
-
-/** One edition is inflated and parsed while the next is on its way. */
-const READS_AT_ONCE = 3;
 
 function runsAnyOf(member: Member, lines: number[], day: Day): boolean {
   if (!isInForce(member, member.rivals, day)) return false;
@@ -84,12 +82,15 @@ export async function loadEditions(
   const overlaps = await feedModels(database).overlaps.findAll({ transaction });
 
   const held = new Map(previous.map(({ key, edition }) => [key, edition]));
-  const unread = stored.filter((each) => !held.has(keyOf(each))).values();
-  const readOn = async (): Promise<void> => {
-    for (const each of unread)
-      held.set(keyOf(each), await readEdition(database, transaction, each.id));
-  };
-  await Promise.all(Array.from({ length: READS_AT_ONCE }, readOn));
+  const unread = stored.filter((each) => !held.has(keyOf(each)));
+  const read = async (index: number): Promise<PackedEdition | undefined> =>
+    unread[index] && readPackedEdition(database, transaction, unread[index].id);
+  // Each is unpacked while the next is on its way.
+  for (let index = 0, packed = await read(0); packed; index++) {
+    const [edition, next] = await Promise.all([unpackEdition(packed), read(index + 1)]);
+    held.set(keyOf(unread[index]), edition);
+    packed = next;
+  }
 
   const members = stored.map((each): Member => {
     const edition = held.get(keyOf(each)) as Edition;

@@ -1,3 +1,5 @@
+import { remember } from "../core/remember";
+
 /** Gives each distinct value an index, in the order in which they are met. */
 export class Numbering<Value> {
   readonly values: Value[] = [];
@@ -6,13 +8,6 @@ export class Numbering<Value> {
   indexOf(value: Value, key: unknown = value): number {
     return remember(this.indexes, key, () => this.values.push(value) - 1);
   }
-}
-
-/** The value under a key, which is made on first use. */
-export function remember<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
-  let value = known.get(key);
-  if (value === undefined) known.set(key, (value = make()));
-  return value;
 }
 
 /** Equal for arrays with equal contents, so that they can be keys of a map. */

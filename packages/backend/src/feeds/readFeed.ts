@@ -63,13 +63,13 @@ async function readTables(tables: FeedTables): Promise<FeedContent> {
     ...period,
     ...network,
     changeRules: await readChangeRules(tables, referents),
-    holidaysListedUntil: holidaysListedUntil(network.services, period.firstDay),
+    holidaysListedUntil: holidaysListedUntil(services.values(), period.firstDay),
   };
   const { publisher, attributions } = info;
   return { edition, publisher, attributions, omissions: { badRows: tables.badRows, ...losses } };
 }
 
-/** Reads a GTFS zip or folder, and touches nothing else. Throws a `FeedError` if it is broken. */
+/** Reads a GTFS zip or folder, and touches nothing else. Throws an `InputError` if it is broken. */
 export function readFeed(path: string, onProgress?: OnProgress): Promise<FeedContent> {
   return withFeedArchive(path, (archive) => readTables(new FeedTables(archive, onProgress)));
 }

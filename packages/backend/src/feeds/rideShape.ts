@@ -1,5 +1,5 @@
-import polylineCodec from "@googlemaps/polyline-codec";
 import type { Point } from "@sorosoro/contract";
+import { decodePolyline } from "../core/polyline";
 import type { Edition, Pattern } from "./edition";
 
 /** The way from one call's pole to another's: along the feed's shape, or else from pole to pole. */
@@ -16,9 +16,9 @@ export function rideShape(
   const { shape, shapePoints } = pattern;
   if (shape === undefined || !shapePoints) return poles;
 
-  const road = polylineCodec
-    .decode(edition.shapes[shape])
-    .slice(shapePoints[board], shapePoints[alight] + 1)
-    .map(([lat, lon]) => ({ lat, lon }));
+  const road = decodePolyline(edition.shapes[shape]).slice(
+    shapePoints[board],
+    shapePoints[alight] + 1,
+  );
   return [poles[0], ...road, poles[poles.length - 1]];
 }

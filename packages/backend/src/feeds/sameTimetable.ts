@@ -1,6 +1,6 @@
-import { stopNameKey } from "../stops/sameStop";
-import type { Edition, Operator, Pattern } from "./edition";
-import { remember } from "./numbering";
+import { remember } from "../core/remember";
+import { isSameStop, stopNameKey } from "../stops/sameStop";
+import type { Edition, Operator, Pattern, Pole } from "./edition";
 
 /** The indexes of one line's routes in one edition, and in another. */
 export type LinePair = [number[], number[]];
@@ -8,6 +8,8 @@ export type LinePair = [number[], number[]];
 export interface Likeness {
   /** They are editions of one timetable, or copies of it. */
   same: boolean;
+  /** Alike enough to be one timetable if their files have one name too. */
+  similar: boolean;
   /** Lines whose very trips both publish. */
   sharedLines: LinePair[];
 }
@@ -18,14 +20,14 @@ interface LineOutline {
   operator: Operator;
   isBus: boolean;
   patterns: Pattern[];
-  stops: Set<string>;
+  stops: Set<number>;
   trips?: Set<string>;
 }
 
 /** An edition with no ids in it, since publishers renumber everything from one to the next. */
-export interface Outline {
-  /** By pole. */
-  stopKeys: string[];
+interface Outline {
+  /** By pole: its stop's number. */
+  stops: number[];
   lines: LineOutline[];
 }
 
@@ -33,10 +35,21 @@ const NEARLY_ALL = 0.8;
 /** Two networks of this many stops don't coincide unless they are one. */
 const LARGE_NETWORK = 50;
 
-export function outlineOf(edition: Edition): Outline {
-  const stopKeys = edition.poles.map(
-    ({ names, lat, lon }) => `${stopNameKey(names.ja)} ${lat.toFixed(1)} ${lon.toFixed(1)}`,
-  );
+/** Gives poles of one stop the same number, whichever editions they are in. */
+function numberStops(): (pole: Pole) => number {
+  const byName = new Map<string, { pole: Pole; number: number }[]>();
+  let count = 0;
+  return (pole) => {
+    const namesakes = remember(byName, stopNameKey(pole.names.ja), () => []);
+    const known = namesakes.find((other) => isSameStop(other.pole, pole));
+    if (known) return known.number;
+    namesakes.push({ pole, number: count });
+    return count++;
+  };
+}
+
+function outlineOf(edition: Edition, numberOf: (pole: Pole) => number): Outline {
+  const stops = edition.poles.map(numberOf);
   const lines = new Map<string, LineOutline>();
   for (const pattern of edition.patterns) {
     const { names, operator, mode } = edition.lines[pattern.line];
@@ -48,17 +61,17 @@ export function outlineOf(edition: Edition): Outline {
       stops: new Set(),
     }));
     line.patterns.push(pattern);
-    for (const pole of pattern.poles) line.stops.add(stopKeys[pole]);
+    for (const pole of pattern.poles) line.stops.add(stops[pole]);
   }
-  return { stopKeys, lines: [...lines.values()] };
+  return { stops, lines: [...lines.values()] };
 }
 
 /** Each trip as its two ends and their times. */
-function tripsOf(line: LineOutline, { stopKeys }: Outline): Set<string> {
+function tripsOf(line: LineOutline, { stops }: Outline): Set<string> {
   line.trips ??= new Set(
     line.patterns.flatMap(({ poles, starts, timings, arrivals }) => {
       const last = poles.length - 1;
-      const ends = `${stopKeys[poles[0]]} ${stopKeys[poles[last]]}`;
+      const ends = `${stops[poles[0]]} ${stops[poles[last]]}`;
       const seconds = (trip: number): number => arrivals[timings[trip] * poles.length + last];
       return Array.from(starts, (start, trip) => `${start} ${seconds(trip)} ${ends}`);
     }),
@@ -67,7 +80,7 @@ function tripsOf(line: LineOutline, { stopKeys }: Outline): Set<string> {
 }
 
 /** How much of the larger set is in both. */
-function shareInCommon(a: Set<string>, b: Set<string>): number {
+function shareInCommon<Member>(a: Set<Member>, b: Set<Member>): number {
   let count = 0;
   for (const member of a) if (b.has(member)) count++;
   return count / Math.max(a.size, b.size);
@@ -87,13 +100,14 @@ function routesOf({ patterns }: LineOutline): number[] {
   return [...new Set(patterns.map(({ line }) => line))];
 }
 
-/** One operator's whole network, although its lines have been renamed and retimed. */
+/** One operator's stops, although its lines may all have been renamed and retimed. */
 function isSameNetwork(a: Outline, b: Outline): boolean {
-  const stops = new Set(a.stopKeys);
   return (
-    stops.size >= LARGE_NETWORK &&
-    shareInCommon(stops, new Set(b.stopKeys)) >= NEARLY_ALL &&
-    b.lines.some(({ operator }) => isSameOperator(operator, a.lines[0].operator))
+    shareInCommon(new Set(a.stops), new Set(b.stops)) >= NEARLY_ALL &&
+    b.lines.some(
+      ({ operator, isBus }) =>
+        isBus === a.lines[0].isBus && isSameOperator(operator, a.lines[0].operator),
+    )
   );
 }
 
@@ -101,7 +115,7 @@ function isSameNetwork(a: Outline, b: Outline): boolean {
  * Two lines are one if they have most of their stops in common and two of these three: operator,
  * name, trips. Two editions are one timetable if that holds for half the lines of each.
  */
-export function compareTimetables(a: Outline, b: Outline): Likeness {
+function compare(a: Outline, b: Outline): Likeness {
   const matched = new Set<LineOutline>();
   const sharedLines: LinePair[] = [];
   for (const line of a.lines) {
@@ -120,5 +134,17 @@ export function compareTimetables(a: Outline, b: Outline): Likeness {
   }
   const halfMatch = ({ lines }: Outline): boolean =>
     lines.filter((line) => matched.has(line)).length / lines.length >= 0.5;
-  return { same: (halfMatch(a) && halfMatch(b)) || isSameNetwork(a, b), sharedLines };
+  const sameNetwork = isSameNetwork(a, b);
+  return {
+    same: (halfMatch(a) && halfMatch(b)) || (sameNetwork && new Set(a.stops).size >= LARGE_NETWORK),
+    similar: halfMatch(b) || sameNetwork,
+    sharedLines,
+  };
+}
+
+/** Tells how like a new edition is to each stored one. */
+export function likenessOf(edition: Edition): (stored: Edition) => Likeness {
+  const numberOf = numberStops();
+  const outline = outlineOf(edition, numberOf);
+  return (stored) => compare(outline, outlineOf(stored, numberOf));
 }

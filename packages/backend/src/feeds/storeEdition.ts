@@ -6,13 +6,18 @@ import type { Database } from "../core/database";
 import { markDataChanged } from "../core/dataRevision";
 import { indexStops } from "../places/indexStops";
 import type { Edition } from "./edition";
-import { changeEditions, findEditions, readEdition, type StoredEdition } from "./editionRepository";
+import {
+  changeEditions,
+  findEditions,
+  readPackedEdition,
+  type StoredEdition,
+} from "./editionRepository";
 import { squaresOf, summaryOf } from "./editionSummary";
 import { chooseFeedId } from "./feedId";
 import { feedModels } from "./models";
-import { packEdition } from "./packedEdition";
+import { packEdition, unpackEdition } from "./packedEdition";
 import type { FeedContent } from "./readFeed";
-import { compareTimetables, type Likeness, outlineOf } from "./sameTimetable";
+import { type Likeness, likenessOf } from "./sameTimetable";
 import { isSupersededBy } from "./succession";
 
 /** The feed's very id, or a name that gets a number if an unrelated feed has it. */
@@ -25,27 +30,26 @@ export interface StoreReport extends StoredEdition {
   sameTimetable: string[];
 }
 
-type Relative = StoredEdition & Likeness;
+type Neighbour = StoredEdition & Likeness;
 
 /** How long an edition is kept after it was superseded, and after it was imported. */
 const KEPT_DAYS = 30;
 
-async function findRelatives(
+async function findNeighbours(
   database: Database,
   transaction: Transaction,
   edition: Edition,
   squares: number[],
-): Promise<Relative[]> {
-  const outline = outlineOf(edition);
-  const relatives: Relative[] = [];
+): Promise<Neighbour[]> {
+  const likenessTo = likenessOf(edition);
+  const neighbours: Neighbour[] = [];
   for (const near of await findEditions(database, transaction, {
     squares: { [Op.overlap]: squares },
   })) {
-    const other = outlineOf(await readEdition(database, transaction, near.id));
-    const likeness = compareTimetables(outline, other);
-    if (likeness.same || likeness.sharedLines.length > 0) relatives.push({ ...near, ...likeness });
+    const other = await unpackEdition(await readPackedEdition(database, transaction, near.id));
+    neighbours.push({ ...near, ...likenessTo(other) });
   }
-  return relatives;
+  return neighbours;
 }
 
 function longSuperseded(editions: StoredEdition[], now: Instant): StoredEdition[] {
@@ -77,14 +81,16 @@ export async function storeEdition(
     const drop = (some: StoredEdition[]): Promise<number> =>
       editions.destroy({ where: { id: some.map(({ id }) => id) }, transaction });
 
-    const relatives = await findRelatives(database, transaction, edition, squares);
-    const twins = new Set(relatives.filter(({ same }) => same).map(({ feedId }) => feedId));
+    const neighbours = await findNeighbours(database, transaction, edition, squares);
+    const feedsThatAre = (likeness: "same" | "similar"): string[] => [
+      ...new Set(neighbours.filter((other) => other[likeness]).map((other) => other.feedId)),
+    ];
     const feedId =
       "feedId" in choice
         ? choice.feedId
-        : await chooseFeedId(database, transaction, choice.name, summary, twins);
+        : await chooseFeedId(database, transaction, choice.name, summary, feedsThatAre("similar"));
     const siblings = await findEditions(database, transaction, { feedId });
-    const sameTimetable = [...twins].filter((twin) => twin !== feedId);
+    const sameTimetable = feedsThatAre("same").filter((other) => other !== feedId);
     const replaced = siblings.find((sibling) => sibling.firstDay === firstDay);
     if (replaced?.digest === digest) return { ...replaced, outcome: "unchanged", sameTimetable };
 
@@ -97,8 +103,8 @@ export async function storeEdition(
     const columns = ["edition_id", "format", "records", "numbers"];
     await copyRows(transaction, "edition_contents", columns, [[id, format, records, numbers]]);
     await overlaps.bulkCreate(
-      relatives
-        .filter((other) => other.feedId !== feedId)
+      neighbours
+        .filter((other) => other.feedId !== feedId && (other.same || other.sharedLines.length > 0))
         .map((other) => ({
           editionId: id,
           otherId: other.id,

@@ -1,5 +1,5 @@
+import { InputError, quote } from "../../core/inputError";
 import type { Operator } from "../edition";
-import { FeedError, quote } from "./feedError";
 import type { FeedTables } from "./feedTables";
 import { readRecords, type Records } from "./records";
 import type { Row } from "./row";
@@ -31,10 +31,12 @@ export async function readAgencies(
     },
   );
   if (agencies.values().length > 0) return agencies;
-  throw new FeedError(agencies.firstError()?.message ?? "agency.txt has no rows");
+  throw new InputError(agencies.firstError()?.message ?? "agency.txt has no rows");
 }
 
-/** With one agency the id is not read: a spreadsheet saves a corporate number as 9.33E+12. */
+/** A feed's only agency fits any id: a spreadsheet saves a corporate number as 9.33E+12. */
 export function agencyOf(row: Row, agencies: Records<Agency>): Agency {
-  return agencies.byId.size === 1 ? agencies.values()[0] : agencies.referredToBy(row, "agency_id");
+  const candidates = agencies.byId.has(row.text("agency_id")) ? [] : agencies.values();
+  if (candidates.length === 1) return candidates[0];
+  return agencies.get(row.text("agency_id")) ?? agencies.referredToBy(row, "agency_id");
 }

@@ -1,9 +1,10 @@
+import { InputError } from "../../core/inputError";
 import type { Service } from "../edition";
-import { FeedError, type RowError } from "./feedError";
 import type { FeedTables } from "./feedTables";
 import { DATE, FLAG, wholeNumber } from "./fieldValues";
 import { readRecords, type Records } from "./records";
 import type { Row } from "./row";
+import type { RowError } from "./rowError";
 import { impliedHolidays } from "./standardServices";
 
 const WEEKDAYS = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
@@ -43,12 +44,12 @@ async function readExceptions(tables: FeedTables, services: Records<Service>): P
     },
   );
   // Skipping these rows loses no trip, so nothing else would stop a feed with no holidays left.
-  if (firstError && balance <= 0) throw new FeedError(firstError.message);
+  if (firstError && balance <= 0) throw new InputError(firstError.message);
 }
 
 export async function readServices(tables: FeedTables): Promise<Records<Service>> {
   if (!tables.has("calendar.txt") && !tables.has("calendar_dates.txt")) {
-    throw new FeedError("calendar.txt and calendar_dates.txt are both missing");
+    throw new InputError("calendar.txt and calendar_dates.txt are both missing");
   }
   const columns = ["service_id", ...WEEKDAYS, "start_date", "end_date"];
   const services = await readRecords(

@@ -1,4 +1,4 @@
-import { remember } from "../numbering";
+import { remember } from "../../core/remember";
 import { fareIndex, UNKNOWN_FARE } from "../rideFare";
 import { type Agency, agencyOf } from "./agencies";
 import type { FeedTables } from "./feedTables";

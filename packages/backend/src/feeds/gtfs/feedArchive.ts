@@ -1,9 +1,8 @@
 import { createReadStream } from "node:fs";
 import { readdir, stat } from "node:fs/promises";
 import { join, posix } from "node:path";
-import { crc32 } from "node:zlib";
-import yauzl, { type Entry, type ZipFile } from "yauzl";
-import { FeedError, quote } from "./feedError";
+import { InputError, quote } from "../../core/inputError";
+import { type ArchivedFile, openZip } from "../../core/zipFile";
 import { checkLimit, MEGABYTE } from "./limits";
 
 const TABLE_NAMES = [
@@ -25,41 +24,11 @@ const TABLE_NAMES = [
 ] as const;
 export type TableName = (typeof TABLE_NAMES)[number];
 
-export interface FeedFile {
-  path: string;
-  bytes: number;
-  read(): AsyncIterable<Buffer>;
-}
-
-export type FeedArchive = ReadonlyMap<TableName, FeedFile>;
-
-/** yauzl leaves the checksum to its caller, and damage can inflate to plausible digits. */
-async function* readEntry(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
-  const damaged = `${posix.basename(entry.fileName)} can't be unzipped`;
-  let checksum = 0;
-  try {
-    for await (const chunk of await zip.openReadStreamPromise(entry)) {
-      checksum = crc32(chunk, checksum);
-      yield chunk;
-    }
-  } catch (error) {
-    throw new FeedError(`${damaged}: ${(error as Error).message}`);
-  }
-  if (checksum !== entry.crc32) throw new FeedError(`${damaged}: its checksum is wrong`);
-}
-
-async function filesOfZip(zip: ZipFile): Promise<FeedFile[]> {
-  const files: FeedFile[] = [];
-  for await (const entry of zip.eachEntry()) {
-    const { fileName: path, uncompressedSize: bytes } = entry;
-    files.push({ path, bytes, read: () => readEntry(zip, entry) });
-  }
-  return files;
-}
+export type FeedArchive = ReadonlyMap<TableName, ArchivedFile>;
 
 /** Unzipping often leaves the tables one folder down. */
-async function filesOfFolder(root: string, subfolder = ""): Promise<FeedFile[]> {
-  const files: FeedFile[] = [];
+async function filesOfFolder(root: string, subfolder = ""): Promise<ArchivedFile[]> {
+  const files: ArchivedFile[] = [];
   for (const entry of await readdir(join(root, subfolder), { withFileTypes: true })) {
     const path = posix.join(subfolder, entry.name);
     if (entry.isDirectory()) {
@@ -77,22 +46,22 @@ function tableNameOf(path: string): TableName | undefined {
   return TABLE_NAMES.find((table) => table === name);
 }
 
-function findTables(files: FeedFile[]): FeedArchive {
+function findTables(files: ArchivedFile[]): FeedArchive {
   const folders = files
     .filter(({ path }) => tableNameOf(path) === "stop_times.txt")
     .map(({ path }) => posix.dirname(path));
-  if (folders.length === 0) throw new FeedError("stop_times.txt is missing: is this a GTFS feed?");
+  if (folders.length === 0) throw new InputError("stop_times.txt is missing: is this a GTFS feed?");
   const home = folders.includes(".") ? "." : folders[0];
   if (home !== "." && folders.length > 1) {
     const [first, second] = folders.map(quote);
-    throw new FeedError(`there are feeds in both ${first} and ${second}: import each by itself`);
+    throw new InputError(`there are feeds in both ${first} and ${second}: import each by itself`);
   }
 
-  const tables = new Map<TableName, FeedFile>();
+  const tables = new Map<TableName, ArchivedFile>();
   for (const file of files) {
     const name = tableNameOf(file.path);
     if (!name || posix.dirname(file.path) !== home) continue;
-    if (tables.has(name)) throw new FeedError(`${name} is there twice`);
+    if (tables.has(name)) throw new InputError(`${name} is there twice`);
     tables.set(name, file);
   }
   checkLimit("MB of text", bytesOf(tables) / MEGABYTE);
@@ -103,24 +72,19 @@ export function bytesOf(archive: FeedArchive): number {
   return [...archive.values()].reduce((sum, { bytes }) => sum + bytes, 0);
 }
 
-function refuseZip(cause: unknown): never {
-  throw new FeedError("this is not a zip file, or it is damaged or cut short", { cause });
-}
-
 /** Opens the tables of a zip or folder for as long as `read` takes. */
 export async function withFeedArchive<Result>(
   path: string,
   read: (archive: FeedArchive) => Promise<Result>,
 ): Promise<Result> {
   const kind = await stat(path).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === "ENOENT" ? new FeedError("there is no such file or folder") : error;
+    throw error.code === "ENOENT" ? new InputError("there is no such file or folder") : error;
   });
   if (kind.isDirectory()) return read(findTables(await filesOfFolder(path)));
 
-  const zip = await yauzl.openPromise(path, { autoClose: false }).catch(refuseZip);
+  const zip = await openZip(path);
   try {
-    checkLimit("files in the zip", zip.entryCount);
-    return await read(findTables(await filesOfZip(zip).catch(refuseZip)));
+    return await read(findTables(zip.files));
   } finally {
     zip.close();
   }

@@ -1,6 +1,6 @@
 import type { Day } from "@sorosoro/contract";
+import { InputError } from "../../core/inputError";
 import type { Agency } from "./agencies";
-import { FeedError } from "./feedError";
 import type { FeedTables } from "./feedTables";
 import { DATE } from "./fieldValues";
 import { onOneLine } from "./translations";
@@ -37,7 +37,7 @@ export async function readFeedInfo(tables: FeedTables, agency: Agency): Promise<
     },
     (_row, error) => {
       // Every trip depends on these dates.
-      throw new FeedError(error.message);
+      throw new InputError(error.message);
     },
   );
   await tables.read({ file: "attributions.txt", columns: [], optional: true }, (row) => {

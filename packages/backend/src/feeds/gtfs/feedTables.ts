@@ -1,9 +1,11 @@
+import { InputError, quote } from "../../core/inputError";
 import type { OnProgress } from "../../core/progress";
-import { bytesOf, type FeedArchive, type FeedFile, type TableName } from "./feedArchive";
-import { FeedError, quote, RowError } from "./feedError";
+import { readCsv } from "../../core/readCsv";
+import type { ArchivedFile } from "../../core/zipFile";
+import { bytesOf, type FeedArchive, type TableName } from "./feedArchive";
 import { checkLimit } from "./limits";
-import { readCsv } from "./readCsv";
 import { Row } from "./row";
+import { RowError } from "./rowError";
 
 export interface Table {
   file: TableName;
@@ -26,13 +28,13 @@ function readHeader({ file, columns }: Table, cells: string[], line: number): Ma
   for (const [index, cell] of cells.entries()) {
     const name = cell.normalize("NFKC").trim().toLowerCase().replaceAll(" ", "_");
     if (header.has(name))
-      throw new FeedError(`${file} line ${line}: two columns are ${quote(name)}`);
+      throw new InputError(`${file} line ${line}: two columns are ${quote(name)}`);
     if (name) header.set(name, index);
   }
   const missing = columns.find((column) => !header.has(column));
   if (!missing) return header;
   const hint = /[;\t|]/.test(cells[0]) ? ": separate the columns with commas" : "";
-  throw new FeedError(`${file} line ${line}: the header has no ${missing} column${hint}`);
+  throw new InputError(`${file} line ${line}: the header has no ${missing} column${hint}`);
 }
 
 /** Reads a feed's tables row by row, and keeps count of the rows that it has to skip. */
@@ -59,7 +61,7 @@ export class FeedTables {
     const { file, optional } = table;
     const source = this.archive.get(file);
     if (!source && optional) return;
-    if (!source) throw new FeedError(`${file} is missing`);
+    if (!source) throw new InputError(`${file} is missing`);
 
     let header: Map<string, number> | undefined;
     let width = 0;
@@ -83,7 +85,7 @@ export class FeedTables {
         onSkipped?.(row, error);
       }
     });
-    if (!header && !optional) throw new FeedError(`${file} is empty`);
+    if (!header && !optional) throw new InputError(`${file} is empty`);
   }
 
   /** Counts a bad row once, however many other rows fail because of it. */
@@ -93,7 +95,7 @@ export class FeedTables {
     if (++this.badRows.count <= EXAMPLES) this.badRows.examples.push(error.message);
   }
 
-  private async *withProgress(file: TableName, source: FeedFile): AsyncGenerator<Buffer> {
+  private async *withProgress(file: TableName, source: ArchivedFile): AsyncGenerator<Buffer> {
     const total = bytesOf(this.archive);
     for await (const chunk of source.read()) {
       this.bytesRead += chunk.length;

@@ -1,4 +1,4 @@
-import { remember } from "../numbering";
+import { remember } from "../../core/remember";
 import type { FeedTables } from "./feedTables";
 import { DAY_SECONDS, FLAG, TIME, wholeNumber } from "./fieldValues";
 import { checkLimit } from "./limits";

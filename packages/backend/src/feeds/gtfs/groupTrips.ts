@@ -1,7 +1,8 @@
-import { FeedError, quote, RowError } from "./feedError";
+import { InputError, quote } from "../../core/inputError";
 import type { FeedTables } from "./feedTables";
 import type { Frequencies } from "./frequencies";
 import { checkLimit } from "./limits";
+import { RowError } from "./rowError";
 import type { StopTimes } from "./stopTimes";
 import { type TripGroup, TripGroups } from "./tripGroups";
 import type { Trips } from "./trips";
@@ -19,10 +20,10 @@ const FEW_TRIPS_SHARE = 0.1;
 
 function refuseIfBroken({ records }: Trips, lost: number): void {
   const total = records.byId.size;
-  if (total === 0) throw new FeedError("trips.txt has no trips");
+  if (total === 0) throw new InputError("trips.txt has no trips");
   if (lost <= total * FEW_TRIPS_SHARE || (lost <= FEW_TRIPS && lost <= total / 2)) return;
   const [some, all] = [lost, total].map((count) => count.toLocaleString("en"));
-  throw new FeedError(`${records.firstError()?.message} (bad rows spoil ${some} of ${all} trips)`);
+  throw new InputError(`${records.firstError()?.message} (bad rows spoil ${some} of ${all} trips)`);
 }
 
 export function groupTrips(

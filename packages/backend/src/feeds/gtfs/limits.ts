@@ -1,9 +1,8 @@
-import { FeedError } from "./feedError";
+import { InputError } from "../../core/inputError";
 
 /** Each is about ten times what Toei Bus needs, or more. */
 export const LIMITS = {
   "MB of text": 1024,
-  "files in the zip": 1000,
   "rows in one file": 10_000_000,
   "ids in one file": 1_000_000,
   "stops in one trip": 1000,
@@ -17,5 +16,7 @@ export const MAX_FEED_BYTES: number = LIMITS["MB of text"] * MEGABYTE;
 
 export function checkLimit(what: keyof typeof LIMITS, count: number, where = "the feed"): void {
   if (count <= LIMITS[what]) return;
-  throw new FeedError(`${where} is past the limit of ${LIMITS[what].toLocaleString("en")} ${what}`);
+  throw new InputError(
+    `${where} is past the limit of ${LIMITS[what].toLocaleString("en")} ${what}`,
+  );
 }

@@ -18,7 +18,7 @@ const TRAILING_NOTES = [
   // 都01(T01), 下浜コース(西部SC-浜田-名ヶ沢)
   /(?<=線|コース|ルート|[\d往復]) ?\((?![^()]*(?:[回廻]り|まわり|[快急直]))[^()]*\)$/,
   // 室蘭港工大線 往
-  / [往復]路?$/,
+  /(?<=[線\d]) ?[往復]路?$/,
 ];
 
 /** A line's name out of one field. Nothing if the field only lists the places on the way. */
@@ -44,6 +44,10 @@ function shorten(names: Names): Names | undefined {
 export function lineName(short: Names, long: Names, parent: Names): Names | undefined {
   const named = shorten(short) ?? shorten(long) ?? (JAPANESE.test(parent.ja) && shorten(parent));
   if (named) return named;
+
   const places = (short.ja || long.ja).normalize("NFKC").replace(/^-:/, "").split(ARROW);
-  return places.length > 1 ? { ja: `${places[0]}→${places.at(-1)}` } : undefined;
+  if (places.length < 2) return undefined;
+  // Only the places on the way tell one loop from another.
+  const shown = places[0] === places.at(-1) ? places.filter(Boolean) : [places[0], places.at(-1)];
+  return { ja: shown.join("→") };
 }

@@ -1,6 +1,6 @@
 import { formatDay } from "@sorosoro/contract";
+import { InputError } from "../../core/inputError";
 import type { Edition, Service } from "../edition";
-import { FeedError } from "./feedError";
 import type { FeedInfo } from "./feedInfo";
 
 /** The days that the trips' calendars span, as far as feed_info.txt vouches for them. */
@@ -18,13 +18,13 @@ export function periodOf(
     }
   }
   if (first > last) {
-    throw new FeedError("calendar.txt and calendar_dates.txt give no day on which a trip runs");
+    throw new InputError("calendar.txt and calendar_dates.txt give no day on which a trip runs");
   }
 
   const firstDay = Math.max(first, info.firstDay ?? first);
   const lastDay = Math.min(last, info.lastDay ?? last);
   if (firstDay <= lastDay) return { firstDay, lastDay };
-  throw new FeedError(
+  throw new InputError(
     `the dates in feed_info.txt leave out every day of the trips, ${formatDay(first)} to ${formatDay(last)}`,
   );
 }

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import { quote, RowError } from "./feedError";
+import { quote } from "../../core/inputError";
 import type { FeedTables, Table } from "./feedTables";
 import { checkLimit } from "./limits";
 import type { Row } from "./row";
+import { RowError } from "./rowError";
 
 /**
  * A table's rows by their ids, which are text. A bad row's id keeps its error, so that whatever

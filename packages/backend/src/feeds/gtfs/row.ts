@@ -1,5 +1,6 @@
-import { quote, RowError } from "./feedError";
+import { quote } from "../../core/inputError";
 import type { FieldType } from "./fieldValues";
+import { RowError } from "./rowError";
 
 /** One row of a table. A column that the table lacks reads as empty. */
 export class Row {

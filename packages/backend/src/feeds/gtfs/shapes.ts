@@ -1,7 +1,7 @@
-import polylineCodec from "@googlemaps/polyline-codec";
 import type { Point } from "@sorosoro/contract";
+import { encodePolyline } from "../../core/polyline";
+import { remember } from "../../core/remember";
 import type { Pole } from "../edition";
-import { remember } from "../numbering";
 import type { FeedTables } from "./feedTables";
 import { COUNT, LATITUDE, LONGITUDE } from "./fieldValues";
 import { fitToShape } from "./fitToShape";
@@ -45,8 +45,7 @@ export async function readShapes(tables: FeedTables): Promise<ShapeOf> {
     return remember(known, [shapeId, ...poles.map(({ id }) => id)].join("\0"), () => {
       const fitted = fitToShape(pointsOf(numbers), poles);
       if (!fitted) return undefined;
-      const polyline = polylineCodec.encode(fitted.path.map(({ lat, lon }) => [lat, lon]));
-      return { polyline, points: Int32Array.from(fitted.points) };
+      return { polyline: encodePolyline(fitted.path), points: Int32Array.from(fitted.points) };
     });
   };
 }

@@ -1,6 +1,7 @@
+import { quote } from "../../core/inputError";
+import { remember } from "../../core/remember";
 import { Call } from "../edition";
-import { Numbering, remember } from "../numbering";
-import { quote } from "./feedError";
+import { Numbering } from "../numbering";
 import type { FeedTables } from "./feedTables";
 import { COUNT, type FieldType, TIME, wholeNumber } from "./fieldValues";
 import type { Records } from "./records";

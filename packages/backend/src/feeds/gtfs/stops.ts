@@ -22,8 +22,7 @@ const STATION = 1;
 function readLocation(row: Row, id: string, translate: Translate): Location {
   const type = row.optional("location_type", LOCATION_TYPE) ?? 0;
   const parentId = row.text("parent_station");
-  const name = parentId ? row.text("stop_name") : row.requiredText("stop_name");
-  const names = translate(name, "stops.stop_name", id);
+  const names = translate(row.requiredText("stop_name"), "stops.stop_name", id);
   const zone = row.text("zone_id");
   // The reference forbids a trip to call at a station, but small feeds have them do so.
   if (type > STATION || (type === STATION && !row.text("stop_lat"))) return { names, zone };
@@ -41,9 +40,12 @@ function takeFromParent(location: PoleLocation, parent: Location): void {
   location.zone ||= parent.zone;
   const rest = pole.names.ja.replace(parent.names.ja, "");
   const bay = bayIn(rest);
-  if (bay) pole.bay ??= bay;
-  if (bay || !pole.names.ja) pole.names = parent.names;
-  else if (!rest) pole.names = { ...parent.names, ...pole.names };
+  if (bay) {
+    pole.bay ??= bay;
+    pole.names = parent.names;
+  } else if (!rest) {
+    pole.names = { ...parent.names, ...pole.names };
+  }
 }
 
 export function isPole(location: Location): location is PoleLocation {

@@ -1,4 +1,4 @@
-import { remember } from "../numbering";
+import { remember } from "../../core/remember";
 import { UNKNOWN_FARE } from "../rideFare";
 import type { Agency } from "./agencies";
 import type { Route } from "./routes";

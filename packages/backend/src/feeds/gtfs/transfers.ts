@@ -1,5 +1,5 @@
+import { remember } from "../../core/remember";
 import type { ChangeRule } from "../edition";
-import { remember } from "../numbering";
 import { frequencyTripId } from "../tripDetails";
 import type { FeedTables } from "./feedTables";
 import { COUNT, wholeNumber } from "./fieldValues";

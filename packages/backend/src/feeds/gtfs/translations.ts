@@ -1,7 +1,7 @@
 import type { Names } from "@sorosoro/contract";
 import { toHiragana } from "wanakana";
+import { remember } from "../../core/remember";
 import { romanise } from "../../core/romanise";
-import { remember } from "../numbering";
 import type { FeedTables } from "./feedTables";
 
 /** A field's text in every known script. `field` is `stops.stop_name`; `ids` are its row's. */

@@ -1,5 +1,6 @@
+import { remember } from "../../core/remember";
 import { Call } from "../edition";
-import { contentKey, Numbering, remember } from "../numbering";
+import { contentKey, Numbering } from "../numbering";
 import { frequencyTripId } from "../tripDetails";
 import type { Frequencies } from "./frequencies";
 import type { StopTime } from "./stopTimes";

@@ -1,7 +1,7 @@
 import { straightMetres } from "@sorosoro/contract";
 import { Call } from "../edition";
-import { RowError } from "./feedError";
 import { DAY_SECONDS } from "./fieldValues";
+import { RowError } from "./rowError";
 import { BLANK, type StopTime } from "./stopTimes";
 
 /** A time that is written on the other side of midnight is at most this far from the one before. */

@@ -1,9 +1,10 @@
+import { quote } from "../../core/inputError";
 import type { Service } from "../edition";
-import { quote, RowError } from "./feedError";
 import type { FeedTables } from "./feedTables";
 import { FLAG } from "./fieldValues";
 import { readRecords, type Records } from "./records";
 import type { Route } from "./routes";
+import { RowError } from "./rowError";
 import { onOneLine } from "./translations";
 
 export interface Trip {

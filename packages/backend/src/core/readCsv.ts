@@ -1,7 +1,7 @@
 import { Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { CsvError, Parser } from "csv-parse";
-import { FeedError } from "./feedError";
+import { InputError } from "./inputError";
 
 const LONGEST_ROW_BYTES = 65_536;
 
@@ -33,10 +33,10 @@ async function* onlyUtf8(file: string, chunks: AsyncIterable<Buffer>): AsyncGene
   };
   const refusal = `${file} is not UTF-8 text: save it as UTF-8, not as Shift_JIS or UTF-16`;
   for await (const chunk of chunks) {
-    if (!isText(chunk)) throw new FeedError(refusal);
+    if (!isText(chunk)) throw new InputError(refusal);
     yield chunk;
   }
-  if (!isText()) throw new FeedError(refusal);
+  if (!isText()) throw new InputError(refusal);
 }
 
 /** Visits every row, the header and empty ones included. */
@@ -72,6 +72,6 @@ export async function readCsv(
       error.code === "CSV_MAX_RECORD_SIZE"
         ? `the row is longer than ${LONGEST_ROW_BYTES / 1024} KB, or a quote in it is never closed`
         : "a quote is out of place, or is never closed";
-    throw new FeedError(`${file} line ${parser.line}: ${cause}`);
+    throw new InputError(`${file} line ${parser.line}: ${cause}`);
   }
 }

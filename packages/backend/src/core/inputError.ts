@@ -1,0 +1,7 @@
+/** Why a file can't be loaded, in words for whoever has to mend it. */
+export class InputError extends Error {}
+
+/** A file's own text, made safe to print and short enough to read. */
+export function quote(text: string): string {
+  return JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
+}
