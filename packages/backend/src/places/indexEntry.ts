@@ -19,6 +19,8 @@ export interface IndexEntry {
   /** Beyond those that its sort and its name give. */
   traits?: number;
   otherNames?: string[];
+  /** A town's later words. Those of other places are found in their names. */
+  endings?: string[];
   /** Where it is known. Otherwise it is that of the nearest town, preferring one in `address`. */
   municipality?: number;
   address?: string;
@@ -45,7 +47,7 @@ function traitsOf({ record: { sort, names }, traits = 0 }: IndexEntry): number {
 }
 
 export function keysOf(entry: IndexEntry): IndexKey[] {
-  const { record, prominence, otherNames = [] } = entry;
+  const { record, prominence, otherNames = [], endings = [] } = entry;
   const { ja, kana, en, vi } = record.names;
   const traits = traitsOf(entry);
   const keys = new Map<string, IndexKey>();
@@ -65,6 +67,7 @@ export function keysOf(entry: IndexEntry): IndexKey[] {
   file([...new Set([...ownNames, ...ownNames.map(withoutBrackets)])].flatMap(nameKeys), 0);
   if (kana) file([...new Set([kana, withoutBrackets(kana)])].map(soundKey), 0);
   file(otherNames.flatMap(nameKeys), KEY_PENALTY.otherName);
+  file(endings.flatMap(nameKeys), KEY_PENALTY.ending, false);
   if (record.sort !== "town") {
     const names = kana ? [...ownNames, romanise(kana)] : ownNames;
     file(names.flatMap(namesWithin).flatMap(nameKeys), KEY_PENALTY.nameWithin);

@@ -34,6 +34,10 @@ const municipalities = modelsOf((database) =>
   ),
 );
 
+export function prefectureOf(municipality: number): number {
+  return Math.floor(municipality / 1000);
+}
+
 export async function readMunicipalities(
   database: Database,
   transaction?: Transaction,
@@ -42,11 +46,17 @@ export async function readMunicipalities(
   return rows.map((row) => row.get());
 }
 
+/** Replaces the municipalities of the prefectures that these lie in. Gives the former ones' codes. */
 export async function replaceMunicipalities(
   database: Database,
   transaction: Transaction,
   list: readonly Municipality[],
-): Promise<void> {
-  await municipalities(database).destroy({ where: {}, transaction });
+): Promise<number[]> {
+  const prefectures = new Set(list.map(({ code }) => prefectureOf(code)));
+  const former = (await readMunicipalities(database, transaction))
+    .map(({ code }) => code)
+    .filter((code) => prefectures.has(prefectureOf(code)));
+  await municipalities(database).destroy({ where: { code: former }, transaction });
   await municipalities(database).bulkCreate(list, { transaction, returning: false });
+  return former;
 }

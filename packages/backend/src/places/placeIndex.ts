@@ -1,5 +1,6 @@
 import type { Transaction } from "sequelize";
 import type { Database } from "../core/database";
+import type { OnProgress } from "../core/progress";
 import { completeNames, type IndexEntry, keysOf } from "./indexEntry";
 import { mergeKey } from "./placeRecord";
 import { cellOf } from "./servedCells";
@@ -66,13 +67,13 @@ export async function addEntries(
   transaction: Transaction,
   { source, editionId }: Owner,
   entries: readonly IndexEntry[],
-  onProgress?: (share: number) => void,
+  onProgress?: OnProgress,
 ): Promise<void> {
   for (let start = 0; start < entries.length; start += BATCH_SIZE) {
     const rows = entries.slice(start, start + BATCH_SIZE).map(rowOf);
     const bind = [JSON.stringify(rows), source, editionId ?? null];
     await database.query(INSERT_ENTRIES, { bind, transaction });
-    onProgress?.((start + rows.length) / entries.length);
+    onProgress?.({ step: "Indexing", done: start + rows.length, total: entries.length });
   }
 }
 
@@ -84,15 +85,17 @@ export async function lockIndex(database: Database, transaction: Transaction): P
   await database.query("LOCK TABLE places IN SHARE ROW EXCLUSIVE MODE", { transaction });
 }
 
+/** Removes a source's records, or only those in some municipalities. */
 export async function removeEntries(
   database: Database,
   transaction: Transaction,
   source: Source,
+  municipalities?: readonly number[],
 ): Promise<void> {
+  const removed = "source = $1 AND ($2::integer[] IS NULL OR municipality = ANY ($2))";
   await database.query(
-    `WITH records AS (DELETE FROM places WHERE source = $1)
-     DELETE FROM place_keys WHERE source = $1`,
-    { bind: [source], transaction },
+    `WITH records AS (DELETE FROM places WHERE ${removed}) DELETE FROM place_keys WHERE ${removed}`,
+    { bind: [source, municipalities ?? null], transaction },
   );
 }
 
@@ -113,4 +116,9 @@ export async function reassignMunicipalities(
      UPDATE place_keys SET municipality = moved.municipality FROM moved WHERE place_id = moved.id`,
     { transaction },
   );
+}
+
+/** Lets searches read the indexes alone, without waiting for autovacuum to come round. */
+export async function vacuumIndex(database: Database): Promise<void> {
+  await database.query("VACUUM (ANALYZE, SKIP_LOCKED) places, place_keys");
 }

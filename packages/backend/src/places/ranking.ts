@@ -65,7 +65,7 @@ export const PROMINENCE = {
   other: { tier: Tier.landmark, weight: 20 },
   town: { tier: Tier.town, weight: 18 },
   chome: { tier: Tier.partOfTown, weight: 16 },
-  koaza: { tier: Tier.partOfTown, weight: 5 },
+  hamlet: { tier: Tier.partOfTown, weight: 5 },
 } as const satisfies Record<string, Prominence>;
 
 export function stationProminence(lineCount: number): Prominence {

@@ -38,13 +38,15 @@ function areaKey(name: string): string {
   return soundKey(name) || withoutParticles(writtenKey(name));
 }
 
-function markedNames({ ja, stem, suffix }: AreaName): string[] {
+/** What an area is called with a word such as 市, "city" or "tỉnh", and without one. */
+export function areaNames({ ja, stem, suffix }: AreaName): { marked: string[]; bare: string[] } {
   const { after = [], before = [] } = TRANSLATIONS[suffix] ?? {};
-  return [
+  const marked = [
     ja,
     ...[suffix, ...after].map((word) => `${stem} ${word}`),
     ...before.map((word) => `${word} ${stem}`),
   ];
+  return { marked, bare: [ja.replace(/(?<=.)[都府県郡市区町村]$/, ""), stem] };
 }
 
 export function createGazetteer(municipalities: readonly StoredMunicipality[]): Gazetteer {
@@ -59,25 +61,25 @@ export function createGazetteer(municipalities: readonly StoredMunicipality[]): 
 
   const areas = new Map<string, Area>();
   for (const { part, codes } of parts.values()) {
-    const stem = part.suffix ? part.ja.slice(0, -1) : part.ja;
+    const names = areaNames(part);
     const add = (name: string, marked: boolean): void => {
       const key = areaKey(name);
       const known = areas.get(key) ?? { codes: [], stems: [], marked };
       areas.set(key, {
         codes: [...new Set([...known.codes, ...codes])],
-        stems: [...new Set([...known.stems, stem])],
+        stems: [...new Set([...known.stems, names.bare[0]])],
         marked: known.marked || marked,
       });
     };
-    for (const name of markedNames(part)) add(name, true);
-    for (const name of [stem, part.stem]) add(name, false);
+    for (const name of names.marked) add(name, true);
+    for (const name of names.bare) add(name, false);
   }
   areas.delete("");
 
-  const names = new Map<number | null, Names>(municipalities.map((one) => [one.code, one.names]));
+  const shown = new Map<number | null, Names>(municipalities.map((one) => [one.code, one.names]));
   return {
     stamp: municipalities.at(-1)?.id ?? null,
     areaNamed: (name) => areas.get(areaKey(name)),
-    municipalityNames: (code) => names.get(code),
+    municipalityNames: (code) => shown.get(code),
   };
 }
