@@ -1,4 +1,3 @@
-import polyline, { type LatLngTuple } from "@googlemaps/polyline-codec";
 import {
   DETOUR_FACTOR,
   estimatedWalkMetres,
@@ -6,18 +5,16 @@ import {
   type Point,
   straightMetres,
 } from "@sorosoro/contract";
-import type { Streets } from "./loadStreets";
+import { NO_STREETS, type Streets } from "./loadStreets";
 import { nearestStreet } from "./network/nearestStreet";
 import type { Snap } from "./network/snap";
 import { StreetSearch, type Way } from "./network/streetSearch";
-import { wayPoints } from "./network/wayPoints";
+import { pathBack, pathThere } from "./network/wayPath";
 import { PoleIndex } from "./poleIndex";
 import type { PolesNear, Walk, Walking, WalkToPole } from "./walking";
 
 /** Further than this from any street, there is no telling which way someone would go. */
 const DOOR_TO_STREET_M = 250;
-
-const NO_STREETS: Streets = { tiles: new Map(), bounds: [], versions: new Map(), poleSnaps: [] };
 
 /** The most centimetres that round to this many metres. */
 function cmUpTo(metres: number): number {
@@ -36,42 +33,41 @@ export function createWalking(poles: readonly Point[], streets: Streets = NO_STR
     point: Point,
     from: Snap | undefined,
     maxMetres: number,
-    ways?: Map<number, Way>,
-  ): WalkToPole[] {
+  ): { walks: WalkToPole[]; ways: Way[] } {
     const near = index.around(point, (maxMetres + 1) / (from ? 1 : DETOUR_FACTOR));
     const search = from && near.length > 0 && new StreetSearch(tiles, from, cmUpTo(maxMetres));
     const walks: WalkToPole[] = [];
+    const ways: Way[] = [];
     for (const pole of near) {
-      const to = poleSnaps[pole];
-      if (search && to) {
+      const to = search && poleSnaps[pole];
+      if (to) {
         const way = search.wayTo(to);
         if (!way) continue;
         walks.push({ pole, metres: wholeMetres(way.cm), alongStreets: true });
-        ways?.set(pole, way);
+        ways.push(way);
       } else {
         const metres = estimatedWalkMetres(point, poles[pole]);
         if (metres <= maxMetres) walks.push({ pole, metres, alongStreets: false });
       }
     }
-    return walks;
+    return { walks, ways };
+  }
+
+  function pathsAmong(ways: readonly Way[], draw: (way: Way) => string): PolesNear["pathTo"] {
+    const paths = new Map<number, string | undefined>();
+    return (pole) => {
+      if (!paths.has(pole)) {
+        const way = ways.find(({ to }) => to === poleSnaps[pole]);
+        paths.set(pole, way && draw(way));
+      }
+      return paths.get(pole);
+    };
   }
 
   function polesNear(point: Point, maxMetres: number): PolesNear {
-    const ways = new Map<number, Way>();
     const from = nearestStreet(streets, point, DOOR_TO_STREET_M);
-    const pathsBy = (pointsOf: (way: Way) => LatLngTuple[]): PolesNear["pathTo"] => {
-      const paths = new Map<number, string>();
-      return (pole) => {
-        const way = ways.get(pole);
-        if (way && !paths.has(pole)) paths.set(pole, polyline.encode(pointsOf(way)));
-        return paths.get(pole);
-      };
-    };
-    return {
-      walks: walksFrom(point, from, maxMetres, ways),
-      pathTo: pathsBy(wayPoints),
-      pathFrom: pathsBy((way) => wayPoints(way).reverse()),
-    };
+    const { walks, ways } = walksFrom(point, from, maxMetres);
+    return { walks, pathTo: pathsAmong(ways, pathThere), pathFrom: pathsAmong(ways, pathBack) };
   }
 
   function between(start: Point, end: Point, maxMetres: number): Walk | undefined {
@@ -93,14 +89,14 @@ export function createWalking(poles: readonly Point[], streets: Streets = NO_STR
   function pathBetweenPoles(fromPole: number, toPole: number): string | undefined {
     const from = poleSnaps[fromPole];
     const to = poleSnaps[toPole];
-    const way =
-      from && to && new StreetSearch(tiles, from, cmUpTo(MAX_CHANGE_WALK_M), to).wayTo(to);
-    return way && polyline.encode(wayPoints(way));
+    if (!from || !to) return undefined;
+    const way = new StreetSearch(tiles, from, cmUpTo(MAX_CHANGE_WALK_M), to).wayTo(to);
+    return way && pathThere(way);
   }
 
   return {
     polesNear,
-    polesNearPole: (pole, maxMetres) => walksFrom(poles[pole], poleSnaps[pole], maxMetres),
+    polesNearPole: (pole, maxMetres) => walksFrom(poles[pole], poleSnaps[pole], maxMetres).walks,
     between,
     pathBetweenPoles,
   };

@@ -25,14 +25,38 @@ export interface Streets extends StreetMap {
   poleSnaps: readonly (Snap | undefined)[];
 }
 
-async function snapPoles(map: StreetMap, poles: readonly Point[]): Promise<Streets["poleSnaps"]> {
-  const snaps = [];
-  for (const pole of poles) {
-    if (snaps.push(nearestStreet(map, pole, POLE_TO_STREET_M)) % POLES_AT_A_TIME === 0) {
-      await setImmediate();
+export const NO_STREETS: Streets = {
+  tiles: new Map(),
+  bounds: [],
+  versions: new Map(),
+  poleSnaps: [],
+};
+
+async function forEachInTurns(poles: readonly Point[], work: (pole: Point) => void): Promise<void> {
+  for (let start = 0; start < poles.length; start += POLES_AT_A_TIME) {
+    poles.slice(start, start + POLES_AT_A_TIME).forEach(work);
+    await setImmediate();
+  }
+}
+
+async function* readTiles(
+  database: Database,
+  transaction: Transaction,
+  keys: readonly number[],
+  extractId: number[],
+): AsyncGenerator<[key: number, tile: StreetTile]> {
+  for (let start = 0; start < keys.length; start += TILES_AT_A_TIME) {
+    const batch = keys.slice(start, start + TILES_AT_A_TIME);
+    const rows = await streetModels(database).tiles.findAll({
+      where: { key: batch, extractId },
+      raw: true,
+      transaction,
+    });
+    for (const key of batch) {
+      const parts = rows.filter((row) => row.key === key).map((row) => unpackStreets(row.streets));
+      yield [key, new StreetTile(key, joinExtracts(parts))];
     }
   }
-  return snaps;
 }
 
 /** The streets around these poles. It reads only the tiles that `previous` doesn't already hold. */
@@ -40,51 +64,44 @@ export async function loadStreets(
   database: Database,
   transaction: Transaction,
   poles: readonly Point[],
-  previous?: Streets,
+  previous: Streets = NO_STREETS,
 ): Promise<Streets> {
   const models = streetModels(database);
-  const tiles = new Map<number, StreetTile>();
-  const versions = new Map<number, string>();
   const extracts = await models.extracts.findAll({
     attributes: ["id", "bounds"],
     where: { format: STREETS_FORMAT },
     transaction,
   });
-  const map = { tiles, bounds: extracts.map(({ bounds }) => bounds) };
-  if (extracts.length === 0) return { ...map, versions, poleSnaps: [] };
-
+  if (extracts.length === 0) return NO_STREETS;
   const extractId = extracts.map(({ id }) => id);
-  const wanted = new Set<number>();
-  for (const pole of poles) for (const key of tileKeysAround(pole, AROUND_POLES_M)) wanted.add(key);
+
+  const tiles = new Map<number, StreetTile | undefined>();
+  await forEachInTurns(poles, (pole) => {
+    for (const key of tileKeysAround(pole, AROUND_POLES_M)) tiles.set(key, undefined);
+  });
   const stored = await models.tiles.findAll({
     attributes: ["key", "extractId"],
-    where: { key: [...wanted], extractId },
+    where: { key: [...tiles.keys()], extractId },
     order: ["extractId"],
     raw: true,
     transaction,
   });
-  for (const row of stored)
+  const versions = new Map<number, string>();
+  for (const row of stored) {
     versions.set(row.key, `${versions.get(row.key) ?? ""} ${row.extractId}`);
+  }
 
   const changed: number[] = [];
   for (const [key, version] of versions) {
-    const held = previous?.versions.get(key) === version && previous.tiles.get(key);
-    if (held) tiles.set(key, held);
+    if (previous.versions.get(key) === version) tiles.set(key, previous.tiles.get(key));
     else changed.push(key);
   }
-  for (let start = 0; start < changed.length; start += TILES_AT_A_TIME) {
-    const keys = changed.slice(start, start + TILES_AT_A_TIME);
-    const rows = await models.tiles.findAll({
-      where: { key: keys, extractId },
-      raw: true,
-      transaction,
-    });
-    for (const key of keys) {
-      const parts = rows
-        .filter((row) => row.key === key)
-        .map(({ streets }) => unpackStreets(streets));
-      tiles.set(key, new StreetTile(key, joinExtracts(parts)));
-    }
+  for await (const [key, tile] of readTiles(database, transaction, changed, extractId)) {
+    tiles.set(key, tile);
   }
-  return { ...map, versions, poleSnaps: await snapPoles(map, poles) };
+
+  const map = { tiles, bounds: extracts.map(({ bounds }) => bounds) };
+  const poleSnaps: (Snap | undefined)[] = [];
+  await forEachInTurns(poles, (pole) => poleSnaps.push(nearestStreet(map, pole, POLE_TO_STREET_M)));
+  return { ...map, versions, poleSnaps };
 }

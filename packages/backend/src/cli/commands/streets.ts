@@ -2,11 +2,12 @@ import { Command } from "commander";
 import type { Database } from "../../core/database";
 import { withLocalFile } from "../../core/download";
 import { importStreets, type StreetsReport } from "../../walking/importStreets";
+import { counted } from "../counted";
 import { loadEach } from "../loadEach";
 
 function summary({ wayCount, landmarkCount, dataDate, replaced }: StreetsReport): string {
   return [
-    `${wayCount.toLocaleString("en")} streets and paths, ${landmarkCount.toLocaleString("en")} landmarks`,
+    `${counted(wayCount, "street")}, ${counted(landmarkCount, "landmark")}`,
     dataDate ? `, as of ${dataDate}` : "",
     replaced.length > 0 ? `, in place of the earlier ${replaced.join(" and ")}` : "",
   ].join("");
@@ -15,7 +16,7 @@ function summary({ wayCount, landmarkCount, dataDate, replaced }: StreetsReport)
 export function streetsCommand(database: Database): Command {
   return new Command("streets")
     .description("load the walking network and landmarks from OpenStreetMap extracts")
-    .argument("<file...>", ".osm.pbf files or their addresses")
+    .argument("<FILE...>", "an .osm.pbf file or its URL")
     .action((inputs: string[]) =>
       loadEach(inputs, async (input, onProgress) => {
         const load = (path: string): Promise<StreetsReport> =>

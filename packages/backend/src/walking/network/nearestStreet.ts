@@ -45,7 +45,7 @@ function extentOf(tiles: StreetTiles, start: Snap): Extent {
     if (tile.junctionKinds[junction] !== JunctionKind.border) continue;
     const twins = acrossBorder(tiles, here);
     // It runs on into country that has no poles, and so isn't in memory.
-    if (twins.length === 0) return "network";
+    if (!twins) return "network";
     twins.forEach(see);
   }
   if (isCutOff) return "cutOff";

@@ -9,9 +9,8 @@ import {
   tileKeysAround,
 } from "./tileGrid";
 
-/** Where a point joins one stretch. */
-export interface Snap {
-  point: Position;
+/** A point, and where it joins one stretch. */
+export interface Snap extends Position {
   /** The nearest position on the stretch. */
   onStreet: Position;
   tile: StreetTile;
@@ -29,18 +28,9 @@ export function cmToEnd({ tile, stretch, offCm, alongCm }: Snap, end: number): n
   return offCm + (end % 2 === 0 ? alongCm : tile.lengthsCm[stretch] - alongCm);
 }
 
-function snapToStretch(tile: StreetTile, stretch: number, point: Position): Snap {
-  const { x, y } = point;
+function snapToStretch(tile: StreetTile, stretch: number, { x, y }: Position): Snap {
   const { shapes, shapeStarts, corner, cmEastward } = tile;
-  const snap: Snap = {
-    point,
-    onStreet: { x, y },
-    tile,
-    stretch,
-    nextSpot: 0,
-    offCm: 0,
-    alongCm: 0,
-  };
+  const snap: Snap = { x, y, onStreet: { x, y }, tile, stretch, nextSpot: 0, offCm: 0, alongCm: 0 };
   let leastSquare = Infinity;
   let walkedCm = 0;
   for (let next = shapeStarts[stretch] + 1; next < shapeStarts[stretch + 1]; next++) {

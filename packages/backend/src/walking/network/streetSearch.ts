@@ -1,4 +1,3 @@
-import FlatQueue from "flatqueue";
 import { NONE } from "../sortedNumbers";
 import { cmToEnd, type Snap } from "./snap";
 import {
@@ -12,7 +11,7 @@ import { CM_PER_UNIT, type Position } from "./tileGrid";
 import { Visits } from "./visits";
 
 /** A way on foot from the search's start to one junction. */
-export interface Arrival extends Junction {
+interface Arrival extends Junction {
   cm: number;
   /** The end of the stretch that led here, or NONE after crossing a tile's border. */
   end: number;
@@ -35,9 +34,7 @@ export interface Way {
 
 /** Keeps the straight line shorter than any street, though a degree's width varies by tile. */
 const STRAIGHT_LINE_SHARE = 0.995;
-
-/** Longer than any walk, yet small enough to stay an integer in V8. */
-const NO_WAY_CM = 2 ** 30 - 1;
+const RING_CM = 1024;
 
 function cmApart(from: Position, to: Position, { cmEastward }: StreetTile): number {
   const east = (to.x - from.x) * cmEastward;
@@ -45,7 +42,9 @@ function cmApart(from: Position, to: Position, { cmEastward }: StreetTile): numb
   return Math.sqrt(east * east + north * north);
 }
 
-const queue = new FlatQueue<number>();
+function leastCmToGoal(from: Position, goal: Snap): number {
+  return Math.floor(goal.offCm + STRAIGHT_LINE_SHARE * cmApart(from, goal.onStreet, goal.tile));
+}
 
 /**
  * Dijkstra's search from one point, as far as `maxCm`; or, given a goal, A* toward that alone.
@@ -55,6 +54,13 @@ export class StreetSearch {
   /** The least that a way to the goal could be, through streets that aren't in memory. */
   unknownCm = Infinity;
   private readonly arrivals = new Visits<Arrival>();
+  /**
+   * Arrivals wait in rings about 10 m wide, which is twice as fast as a heap. One that is taken
+   * out of turn within its ring is bettered later, so the result is still exact.
+   */
+  private readonly rings: (Arrival[] | undefined)[] = [];
+  private ring = 0;
+  private readonly innermostCm: number;
 
   constructor(
     private readonly tiles: StreetTiles,
@@ -62,37 +68,38 @@ export class StreetSearch {
     private maxCm: number,
     private readonly goal?: Snap,
   ) {
-    this.maxCm = Math.min(maxCm, NO_WAY_CM - 1);
-    queue.clear();
+    this.innermostCm = goal ? leastCmToGoal(from.onStreet, goal) : 0;
     for (const end of [2 * from.stretch, 2 * from.stretch + 1]) {
       this.arrive(from.tile, from.tile.junctionAt[end], cmToEnd(from, end), end, undefined);
     }
-    while (queue.length > 0 && queue.peekValue()! <= this.maxCm) {
-      const number = queue.pop()!;
-      const arrival = this.arrivals.list[number];
-      if (arrival.tile.visitNumbers[arrival.junction] === number) this.walkOn(arrival);
+    for (; this.ring < this.rings.length; this.ring++) {
+      if (this.innermostCm + this.ring * RING_CM > this.maxCm) break;
+      const waiting = this.rings[this.ring];
+      if (!waiting) continue;
+      for (const arrival of waiting) {
+        if (this.arrivals.find(arrival.tile, arrival.junction) === arrival) this.walkOn(arrival);
+      }
     }
   }
 
   wayTo(to: Snap): Way | undefined {
     const { from } = this;
-    const apartCm = Math.round(cmApart(from.point, to.point, to.tile));
+    const apartCm = Math.round(cmApart(from, to, to.tile));
     const isDirect = apartCm <= Math.max(from.offCm, to.offCm);
-    const way: Way = { from, to, cm: apartCm, isDirect, last: undefined, lastEnd: NONE };
-    if (isDirect) return apartCm <= this.maxCm ? way : undefined;
-
-    way.cm = NO_WAY_CM;
+    let cm = isDirect ? apartCm : Infinity;
     if (to.tile === from.tile && to.stretch === from.stretch) {
-      way.cm = from.offCm + Math.abs(to.alongCm - from.alongCm) + to.offCm;
+      cm = Math.min(cm, from.offCm + Math.abs(to.alongCm - from.alongCm) + to.offCm);
     }
+    let last: Arrival | undefined;
+    let lastEnd = NONE;
     for (let end = 2 * to.stretch; end < 2 * to.stretch + 2; end++) {
-      const last = this.arrivals.find(to.tile, to.tile.junctionAt[end]);
-      if (!last || last.cm + cmToEnd(to, end) >= way.cm) continue;
-      way.cm = last.cm + cmToEnd(to, end);
-      way.last = last;
-      way.lastEnd = end;
+      const arrival = this.arrivals.find(to.tile, to.tile.junctionAt[end]);
+      if (!arrival || arrival.cm + cmToEnd(to, end) >= cm) continue;
+      cm = arrival.cm + cmToEnd(to, end);
+      last = arrival;
+      lastEnd = end;
     }
-    return way.cm <= this.maxCm ? way : undefined;
+    return cm < this.maxCm + 1 ? { from, to, cm, isDirect, last, lastEnd } : undefined;
   }
 
   private walkOn(here: Arrival): void {
@@ -100,7 +107,8 @@ export class StreetSearch {
     const { firstEnd, nextEnd, junctionAt, junctionKinds, lengthsCm } = tile;
     const goal = this.goal?.tile === tile ? this.goal : undefined;
     for (let end = firstEnd[junction]; end !== NONE; end = nextEnd[end]) {
-      if (goal?.stretch === end >> 1) this.maxCm = Math.min(this.maxCm, cm + cmToEnd(goal, end));
+      if (goal && goal.stretch === end >> 1)
+        this.maxCm = Math.min(this.maxCm, cm + cmToEnd(goal, end));
       const far = junctionAt[end ^ 1];
       // Whatever is on a blind alley is reached from its mouth.
       if (junctionKinds[far] === JunctionKind.deadEnd) continue;
@@ -112,8 +120,8 @@ export class StreetSearch {
 
   private cross(here: Arrival): void {
     const twins = acrossBorder(this.tiles, here);
+    if (!twins) return this.noteUnknown(here);
     for (const { tile, junction } of twins) this.arrive(tile, junction, here.cm, NONE, here);
-    if (twins.length === 0) this.noteUnknown(here);
   }
 
   private arrive(
@@ -125,23 +133,19 @@ export class StreetSearch {
   ): void {
     const known = this.arrivals.find(tile, junction);
     if (known && known.cm <= cm) return;
-    const atLeast = cm + this.cmToGoal(tile, junction);
-    if (atLeast > this.maxCm) return;
-    queue.push(this.arrivals.add({ tile, junction, cm, end, previous }), atLeast);
+    const leastCm = cm + this.cmLeft(tile, junction);
+    if (leastCm > this.maxCm) return;
+    const arrival = { tile, junction, cm, end, previous };
+    this.arrivals.add(arrival);
+    const ring = Math.max(this.ring, Math.floor((leastCm - this.innermostCm) / RING_CM));
+    (this.rings[ring] ??= []).push(arrival);
   }
 
   private noteUnknown({ tile, junction, cm }: Arrival): void {
-    this.unknownCm = Math.min(this.unknownCm, cm + this.cmToGoal(tile, junction));
+    this.unknownCm = Math.min(this.unknownCm, cm + this.cmLeft(tile, junction));
   }
 
-  private cmToGoal(tile: StreetTile, junction: number): number {
-    const { goal } = this;
-    if (!goal) return 0;
-    const straightCm = cmApart(
-      tile.positionAt(tile.junctionSpots[junction]),
-      goal.onStreet,
-      goal.tile,
-    );
-    return (goal.offCm + STRAIGHT_LINE_SHARE * straightCm) | 0;
+  private cmLeft(tile: StreetTile, junction: number): number {
+    return this.goal ? leastCmToGoal(tile.positionAt(tile.junctionSpots[junction]), this.goal) : 0;
   }
 }

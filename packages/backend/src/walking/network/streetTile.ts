@@ -16,8 +16,8 @@ import {
 } from "./tileGrid";
 import type { Street, TileStreets } from "./tileStreets";
 
-/** The tiles that are in memory, by key. */
-export type StreetTiles = ReadonlyMap<number, StreetTile>;
+/** The tiles that are in memory, by key. A key with no tile is known to have no streets. */
+export type StreetTiles = ReadonlyMap<number, StreetTile | undefined>;
 
 export interface Junction {
   tile: StreetTile;
@@ -153,15 +153,16 @@ export class StreetTile {
   }
 }
 
-/** The same junction in the other tiles that meet at its border. None, if they aren't in memory. */
-export function acrossBorder(tiles: StreetTiles, from: Junction): Junction[] {
+/** The same junction in the other tiles at its border. Nothing, if they aren't in memory. */
+export function acrossBorder(tiles: StreetTiles, from: Junction): Junction[] | undefined {
   const { x, y } = from.tile.positionAt(from.tile.junctionSpots[from.junction]);
   const twins: Junction[] = [];
-  for (const key of tileKeysBetween({ x: x - 1, y: y - 1 }, { x, y })) {
+  const keys = tileKeysBetween({ x: x - 1, y: y - 1 }, { x, y });
+  for (const key of keys) {
     const tile = tiles.get(key);
     if (!tile || tile === from.tile) continue;
     const junction = indexIn(tile.junctionSpots, spotAt(x - tile.corner.x, y - tile.corner.y));
     if (junction !== NONE) twins.push({ tile, junction });
   }
-  return twins;
+  return twins.length > 0 || keys.every((key) => tiles.has(key)) ? twins : undefined;
 }

@@ -79,12 +79,12 @@ export function unpackStreets(packed: Uint8Array): TileStreets {
 
 /** Splits streets into stretches, which meet each other and the tile's border only at their ends. */
 export function splitAtJunctions({ streets, cuts }: TileStreets): TileStreets {
-  const sorted = new Int32Array(streets.flatMap(({ spots }) => spots)).sort();
-  const shared = new Set(sorted.filter((spot, i) => i > 0 && spot === sorted[i - 1]));
+  const isShared = new Map<Spot, boolean>();
+  for (const { spots } of streets) for (const spot of spots) isShared.set(spot, isShared.has(spot));
   const stretches: Street[] = [];
   for (const { kind, spots } of streets) {
     for (let start = 0, i = 1; i < spots.length; i++) {
-      if (i < spots.length - 1 && !shared.has(spots[i]) && !isOnBorder(spots[i])) continue;
+      if (i < spots.length - 1 && !isShared.get(spots[i]) && !isOnBorder(spots[i])) continue;
       stretches.push({ kind, spots: spots.slice(start, i + 1) });
       start = i;
     }

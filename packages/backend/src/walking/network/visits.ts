@@ -15,9 +15,9 @@ export class Visits<Visit extends Junction> {
     return visit.junction === junction && visit.tile === tile ? visit : undefined;
   }
 
-  /** Returns its place in the list. It takes over from any earlier visit to the same junction. */
-  add(visit: Visit): number {
+  /** It takes over from any earlier visit to the same junction. */
+  add(visit: Visit): void {
     visit.tile.visitNumbers[visit.junction] = this.list.length;
-    return this.list.push(visit) - 1;
+    this.list.push(visit);
   }
 }

@@ -26,6 +26,7 @@ export class NodePositions {
   private readonly ids: Float64Array;
   /** The x and y of each id in turn. */
   private readonly coordinates: Int32Array;
+  private lastFound = 0;
 
   constructor(...wanted: NodeIds[]) {
     const lists = wanted.map((ids) => ids.all());
@@ -41,7 +42,7 @@ export class NodePositions {
 
   /** Does nothing for a node that isn't wanted. */
   set(id: number, { x, y }: Position): void {
-    const index = indexIn(this.ids, id);
+    const index = this.indexOf(id);
     if (index === NONE) return;
     this.coordinates[2 * index] = x;
     this.coordinates[2 * index + 1] = y;
@@ -49,7 +50,7 @@ export class NodePositions {
 
   /** Nothing for a node that was left out when the extract was cut. */
   get(id: number): Position | undefined {
-    return this.at(indexIn(this.ids, id));
+    return this.at(this.indexOf(id));
   }
 
   *all(): Generator<Position> {
@@ -57,6 +58,15 @@ export class NodePositions {
       const position = this.at(index);
       if (position) yield position;
     }
+  }
+
+  /** Files list nodes by id, and a way's nodes were mostly drawn one after another. */
+  private indexOf(id: number): number {
+    const { ids, lastFound } = this;
+    if (ids[lastFound] < id && id < ids[lastFound + 1]) return NONE;
+    const index = ids[lastFound + 1] === id ? lastFound + 1 : indexIn(ids, id);
+    if (index !== NONE) this.lastFound = index;
+    return index;
   }
 
   private at(index: number): Position | undefined {

@@ -63,7 +63,7 @@ function checkedHeader(block: Uint8Array): OsmHeader {
 export async function visitOsmFile(
   path: string,
   visitor: OsmVisitor,
-  onRead: (bytes: number, total: number) => void,
+  onRead?: (bytes: number, total: number) => void,
 ): Promise<OsmHeader> {
   const file = await open(path).catch((error: NodeJS.ErrnoException) => {
     throw new ExtractError(error.code === "ENOENT" ? "there is no such file" : error.message);
@@ -77,7 +77,7 @@ export async function visitOsmFile(
       const { block, next } = await readBlock(file, position, "OSMData");
       visitDataBlock(block, visitor);
       position = next;
-      onRead(position, size);
+      onRead?.(position, size);
     }
     return header;
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { LatLngTuple } from "@googlemaps/polyline-codec";
+import { encodePolyline } from "../../core/polyline";
 import { NONE } from "../sortedNumbers";
 import type { Way } from "./streetSearch";
 import type { StreetTile } from "./streetTile";
@@ -16,8 +16,8 @@ function follow(line: Position[], tile: StreetTile, fromGap: number, toGap: numb
 
 /** Backwards, since that is how a search's arrivals are linked. */
 function retrace({ from, to, isDirect, last, lastEnd }: Way): Position[] {
-  if (isDirect) return [to.point, from.point];
-  const line = [to.point, to.onStreet];
+  if (isDirect) return [to, from];
+  const line = [to, to.onStreet];
   follow(line, to.tile, to.nextSpot, last ? gapAt(to.tile, lastEnd) : from.nextSpot);
   for (let arrival = last; arrival; arrival = arrival.previous) {
     const { tile, end, previous } = arrival;
@@ -26,15 +26,15 @@ function retrace({ from, to, isDirect, last, lastEnd }: Way): Position[] {
     line.pop();
     follow(line, tile, gapAt(tile, end), previous ? gapAt(tile, end ^ 1) : from.nextSpot);
   }
-  line.push(from.onStreet, from.point);
+  line.push(from.onStreet, from);
   return line;
 }
 
-export function wayPoints(way: Way): LatLngTuple[] {
-  return retrace(way)
-    .reverse()
-    .map((position) => {
-      const { lat, lon } = pointOf(position);
-      return [lat, lon];
-    });
+/** As an encoded polyline. */
+export function pathThere(way: Way): string {
+  return encodePolyline(retrace(way).reverse().map(pointOf));
+}
+
+export function pathBack(way: Way): string {
+  return encodePolyline(retrace(way).map(pointOf));
 }
