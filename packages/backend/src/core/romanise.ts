@@ -15,7 +15,7 @@ const spellings = new Map(
 
 /** Words that signs set off with a hyphen. A reading marks no other boundary between words. */
 const COMMON_WORD =
-  /(?<=[ぁ-ゖー]{2})(えきまえ|しょうがっこう|ちゅうがっこう|だいがく|びょういん|[しく]やくしょ|こうみんかん|くうこう|こうえん|おんせん|いりぐち|せんたー|たーみなる|まえ(?![ぁ-ゖ]))/g;
+  /(?<=[ぁ-ゖー]{2})((?:じゅう)?(?:いっ|に|さん|よん|ご|ろく|なな|はっ|きゅう)ちょうめ|えきまえ|しょうがっこう|ちゅうがっこう|だいがく|びょういん|[しく]やくしょ|こうみんかん|くうこう|こうえん|おんせん|いりぐち|せんたー|たーみなる|まえ(?![ぁ-ゖ]))/g;
 
 /** In Inoue, Marunouchi and Katsuura the う begins a word, and lengthens nothing. */
 const SOUNDED_U = /(?<=.[のつ]|せと)(?=う(?:え(?![んき])|ち(?![ゃゅょ])|ら))/g;
@@ -43,9 +43,12 @@ export function romanise(kana: string): string {
     .replace(COMMON_WORD, "-$1")
     .replace(/ん(?=[あいうえおやゆよ])/g, "ん-")
     .replace(SOUNDED_U, "|");
-  return spellOut(marked)
-    .replace(/n(?=[bmp])/g, "m")
-    .replace(/(o)[ou]|(u)u/g, "$1$2")
+  return marked
+    .replace(/[ぁ-ゖー]+/g, (run) =>
+      spellOut(run)
+        .replace(/n(?=[bmp])/g, "m")
+        .replace(/(o)[ou]|(u)u/g, "$1$2"),
+    )
     .replaceAll("|", "")
     .replace(/[・、\s]+|(?<=\S)(?=[(〈])|(?<=[a-z])(?=\d)/g, " ")
     .replace(/(?<=\d)(?=[a-z])/g, "-")

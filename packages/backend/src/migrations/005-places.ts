@@ -93,7 +93,7 @@ const SEARCH = `
           + coalesce((SELECT served_bonus FROM served_cells WHERE cell = hit.cell LIMIT 1), 0) AS score
       FROM ROWS FROM (
         json_to_recordset(probes)
-          AS (keys text[], prefix boolean, area integer[], traits integer, score integer)
+          AS (keys text[], prefix boolean, patterns text[], area integer[], traits integer, score integer)
       ) WITH ORDINALITY probe,
       unnest(probe.keys) typed,
       LATERAL (
@@ -110,6 +110,7 @@ const SEARCH = `
           WHERE k.tier = wanted_tier AND k.key ~>~ typed AND k.key ~<~ (typed || '\u{10FFFF}')
             AND k.traits & probe.traits = probe.traits
             AND (probe.area IS NULL OR k.municipality = ANY (probe.area))
+            AND (probe.patterns IS NULL OR k.key LIKE ANY (probe.patterns))
           ORDER BY k.key USING ~<~ LIMIT 60
         ) longer WHERE probe.prefix
       ) hit

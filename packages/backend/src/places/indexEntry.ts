@@ -4,7 +4,7 @@ import {
   MAX_KEY_LENGTH,
   nameEndings,
   nameKeys,
-  namesWithin,
+  jointNames,
   withoutBrackets,
 } from "./keys/nameKeys";
 import { LISTED_TRAITS, PLACE_WORDS, Trait, traitKey } from "./keys/placeWords";
@@ -33,9 +33,9 @@ interface IndexKey extends Prominence {
 
 /** A name in kana is its own reading, and a reading gives the English that is missing. */
 export function completeNames(names: Names): Names {
-  const kana =
-    names.kana ?? (/^[ぁ-ゖァ-ー\s]+$/.test(names.ja) ? toHiragana(names.ja) : undefined);
-  return { ...names, kana, en: names.en ?? (kana && romanise(kana)) };
+  const reading = names.kana ?? names.ja;
+  if ((names.kana && names.en) || !/^[ぁ-ゖァ-ー\s]+$/.test(reading)) return names;
+  return { ...names, kana: toHiragana(reading), en: names.en ?? romanise(reading) };
 }
 
 function traitsOf({ record: { sort, names }, traits = 0 }: IndexEntry): number {
@@ -58,7 +58,7 @@ export function keysOf(entry: IndexEntry): IndexKey[] {
         key,
         tier: whole ? prominence.tier : Tier.ending,
         weight: prominence.weight - penalty,
-        traits: whole ? traits | Trait.whole : traits,
+        traits: traits | (whole ? Trait.whole : Trait.ending),
       });
     }
   };
@@ -70,7 +70,7 @@ export function keysOf(entry: IndexEntry): IndexKey[] {
   file(endings.flatMap(nameKeys), KEY_PENALTY.ending, false);
   if (record.sort !== "town") {
     const names = kana ? [...ownNames, romanise(kana)] : ownNames;
-    file(names.flatMap(namesWithin).flatMap(nameKeys), KEY_PENALTY.nameWithin);
+    file(names.flatMap(jointNames).flatMap(nameKeys), KEY_PENALTY.jointName);
     file(names.flatMap(nameEndings).flatMap(nameKeys), KEY_PENALTY.ending, false);
     file(LISTED_TRAITS.filter((trait) => traits & trait).map(traitKey), 0, false);
   }

@@ -1,4 +1,5 @@
-import type { Transaction } from "sequelize";
+import { QueryTypes, type Transaction } from "sequelize";
+import { copyRows, type CopyValue } from "../core/copyRows";
 import type { Database } from "../core/database";
 import type { OnProgress } from "../core/progress";
 import { completeNames, type IndexEntry, keysOf } from "./indexEntry";
@@ -9,7 +10,7 @@ import { cellOf } from "./servedCells";
 type Source = "addresses" | "stations" | "streets";
 type Owner = { source: Source; editionId?: never } | { source: "feeds"; editionId: number };
 
-const BATCH_SIZE = 2000;
+const PROGRESS_EVERY_ENTRIES = 2000;
 
 /**
  * The municipality of the town nearest to `place`, if one is within about 20 km. Where a place has
@@ -32,34 +33,42 @@ const NEAREST_MUNICIPALITY = `(
   LIMIT 1
 )`;
 
-const INSERT_ENTRIES = `
-  WITH entry AS MATERIALIZED (
-    SELECT nextval('places_id_seq') AS id, lat, lon, cell, address, "mergeKey", record, keys,
-      coalesce(place.municipality, ${NEAREST_MUNICIPALITY}) AS municipality
-    FROM json_to_recordset($1) AS place (
-      lat float8, lon float8, cell integer, municipality integer,
-      address text, "mergeKey" text, record json, keys json
-    )
-  ), stored AS (
-    INSERT INTO places (id, source, edition_id, lat, lon, municipality, address, merge_key, record)
-    SELECT id, $2::text, $3::integer, lat, lon, municipality, address, "mergeKey", record FROM entry
-  )
-  INSERT INTO place_keys (place_id, source, edition_id, municipality, cell, key, tier, weight, traits)
-  SELECT id, $2, $3, municipality, cell, filed.*
-  FROM entry, json_to_recordset(keys) AS filed (key text, tier int2, weight int2, traits int2)`;
+const PLACE_COLUMNS = "id source edition_id municipality lat lon address merge_key record".split(
+  " ",
+);
+const KEY_COLUMNS = "place_id source edition_id municipality cell key tier weight traits".split(
+  " ",
+);
 
-function rowOf(entry: IndexEntry): object {
-  const record = { ...entry.record, names: completeNames(entry.record.names) };
-  return {
-    lat: record.lat,
-    lon: record.lon,
-    cell: cellOf(record),
-    municipality: entry.municipality,
-    address: entry.address,
-    mergeKey: mergeKey(record),
-    record,
-    keys: keysOf({ ...entry, record }),
-  };
+/** A new id for each entry, and the municipality of each that has none. */
+async function prepareEntries(
+  database: Database,
+  transaction: Transaction,
+  entries: readonly IndexEntry[],
+): Promise<(IndexEntry & { id: number })[]> {
+  // The lock waits for any towns that are being loaded. Compiling the look-up would take PostgreSQL
+  // longer than running it.
+  await database.query("LOCK TABLE places IN ROW EXCLUSIVE MODE; SET LOCAL jit = off", {
+    transaction,
+  });
+  const unplaced = entries
+    .filter(({ municipality }) => !municipality)
+    .map(({ record: { lat, lon }, address }) => ({ lat, lon, address }));
+  const [{ ids, nearest }] = await database.query<{ ids: number[]; nearest: (number | null)[] }>(
+    `SELECT
+       (SELECT json_agg(nextval('places_id_seq')) FROM generate_series(1, $1)) AS ids,
+       json_agg(${NEAREST_MUNICIPALITY} ORDER BY ordinality) AS nearest
+     FROM ROWS FROM (json_to_recordset($2) AS (lat float8, lon float8, address text))
+       WITH ORDINALITY place`,
+    { bind: [entries.length, JSON.stringify(unplaced)], type: QueryTypes.SELECT, transaction },
+  );
+  let placed = 0;
+  return entries.map((entry, at) => ({
+    ...entry,
+    id: ids[at],
+    record: { ...entry.record, names: completeNames(entry.record.names) },
+    municipality: entry.municipality ?? nearest[placed++] ?? undefined,
+  }));
 }
 
 export async function addEntries(
@@ -69,12 +78,36 @@ export async function addEntries(
   entries: readonly IndexEntry[],
   onProgress?: OnProgress,
 ): Promise<void> {
-  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
-    const rows = entries.slice(start, start + BATCH_SIZE).map(rowOf);
-    const bind = [JSON.stringify(rows), source, editionId ?? null];
-    await database.query(INSERT_ENTRIES, { bind, transaction });
-    onProgress?.({ step: "Indexing", done: start + rows.length, total: entries.length });
+  const prepared = await prepareEntries(database, transaction, entries);
+  // Generators, so that PostgreSQL indexes some rows while the next are being worked out.
+  function* placeRows(): Generator<CopyValue[]> {
+    for (const { id, municipality, address, record } of prepared) {
+      const { lat, lon } = record;
+      yield [
+        id,
+        source,
+        editionId,
+        municipality,
+        lat,
+        lon,
+        address,
+        mergeKey(record),
+        JSON.stringify(record),
+      ];
+    }
   }
+  function* keyRows(): Generator<CopyValue[]> {
+    for (const [done, entry] of prepared.entries()) {
+      if (done % PROGRESS_EVERY_ENTRIES === 0)
+        onProgress?.({ step: "Indexing", done, total: entries.length });
+      const cell = cellOf(entry.record);
+      for (const { key, tier, weight, traits } of keysOf(entry)) {
+        yield [entry.id, source, editionId, entry.municipality, cell, key, tier, weight, traits];
+      }
+    }
+  }
+  await copyRows(transaction, "places", PLACE_COLUMNS, placeRows());
+  await copyRows(transaction, "place_keys", KEY_COLUMNS, keyRows());
 }
 
 /**

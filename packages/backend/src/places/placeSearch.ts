@@ -45,7 +45,7 @@ export function createPlaceSearch(database: Database): (query: PlacesQuery) => P
       return search({ q, language });
     }
     if (!matches.some(isConvincing)) {
-      const guesses = [...parsed.misspelt(), ...(matches.length > 0 ? [] : parsed.shortened())];
+      const guesses = [...parsed.misspelt(), ...(matches.length > 0 ? [] : parsed.inPart())];
       if (guesses.length > 0) matches.push(...(await findMatches(database, guesses)).matches);
       matches.sort((a, b) => b.score - a.score);
     }

@@ -4,7 +4,13 @@ import { toHiragana } from "../core/romanise";
 import { findHouses, type House } from "./findHouses";
 import type { Match } from "./findMatches";
 import { groupRecords, mergeRecords, type StoredRecord } from "./mergeRecords";
-import { AS_TYPED_BONUS, HOUSE_FOUND_BONUS, SCORE_RANGE } from "./ranking";
+import {
+  AS_TYPED_BONUS,
+  CLOSE_RANGE,
+  HOUSE_FOUND_BONUS,
+  MATCH_SCORE,
+  SCORE_RANGE,
+} from "./ranking";
 
 export interface Result extends StoredRecord {
   score: number;
@@ -25,18 +31,18 @@ function atHouse({ record, municipality, score }: Result, { number, lat, lon }: 
   };
 }
 
-/** 春日1-16 is in 春日一丁目, where there is one, and not lot 1-16 of 春日 as a whole. */
-function isMisread(match: Match, matches: readonly Match[]): boolean {
-  const { length } = match.probe.house ?? [];
-  return (
-    length > 0 &&
-    matches.some(
-      ({ municipality, probe, record }) =>
-        municipality === match.municipality &&
-        probe.house?.length === length - 1 &&
-        record.names.ja.startsWith(match.record.names.ja),
-    )
-  );
+/**
+ * An address can be read in several ways, and a worse one counts only if no better one finds a
+ * town: 春日1-16 is in 春日一丁目, where there is one, and not lot 1-16 of 春日.
+ */
+function likelyMatches(found: readonly Match[]): Match[] {
+  const bestAddress = found.find(({ probe }) => probe.house);
+  return found.filter(({ score, probe }) => {
+    if (probe.score < MATCH_SCORE.partial && !probe.prefix)
+      return score >= found[0].score - CLOSE_RANGE;
+    if (!probe.house || !bestAddress) return score >= found[0].score - SCORE_RANGE;
+    return probe.score >= bestAddress.probe.score && score >= bestAddress.score - CLOSE_RANGE;
+  });
 }
 
 function resultOf(match: Match, typed: string): Result {
@@ -63,9 +69,7 @@ export async function rankMatches(
   found: readonly Match[],
   query: string,
 ): Promise<Result[]> {
-  const matches = found.filter(
-    (match) => match.score >= found[0].score - SCORE_RANGE && !isMisread(match, found),
-  );
+  const matches = likelyMatches(found);
   const houses = await findHouses(
     database,
     matches.map(({ municipality, record, probe }) => ({

@@ -15,13 +15,15 @@ export const MATCH_SCORE = {
 } as const;
 
 /** Taken off a key that isn't the place's own name. A later word falls behind every prefix. */
-export const KEY_PENALTY = { otherName: 10, nameWithin: 40, ending: 520 } as const;
+export const KEY_PENALTY = { otherName: 10, jointName: 40, ending: 520 } as const;
 
 /** Taken off a reading of the query that isn't simply a name. */
 export const DOUBT = {
   placeWord: 10,
   houseNumber: 20,
   area: 60,
+  /** A name only begins as typed, and is of the sort that was typed after it. */
+  wordsApart: 80,
   /** Some of what was typed is taken for a building's name, and ignored. */
   ignoredText: 100,
   /** Nothing shows where the area ends: 熊本城 is not the town of 城 in 熊本. */
@@ -32,9 +34,13 @@ export const DOUBT = {
 export const SERVED_BONUS = 25;
 /** Tells 大野 from 小野 and 大阪 from 大坂, which share a key. */
 export const AS_TYPED_BONUS = 4;
+/** 渋谷区神南1丁目 is an address, though a bus stop there has the same name. */
+export const WRITTEN_AS_ADDRESS_BONUS = 120;
 export const HOUSE_FOUND_BONUS = 30;
 /** What falls this far behind the best match is noise. */
 export const SCORE_RANGE = 750;
+/** The same for a guess, which is worth showing only beside other guesses as good. */
+export const CLOSE_RANGE = 60;
 
 /** A prefix reads a bounded number of keys from each tier, so towns can't crowd out stations. */
 export const Tier = {
@@ -69,7 +75,7 @@ export const PROMINENCE = {
 } as const satisfies Record<string, Prominence>;
 
 export function stationProminence(lineCount: number): Prominence {
-  const weight = 50 + 10 * Math.min(Math.max(lineCount - 1, 0), 15);
+  const weight = Math.round(50 + 15 * Math.log2(lineCount));
   if (lineCount >= 4) return { tier: Tier.hub, weight };
   return { tier: lineCount >= 2 ? Tier.interchange : Tier.station, weight };
 }

@@ -19,7 +19,8 @@ export function isLatin(text: string): boolean {
 
 /** The keys under which a name is filed, and by which the same name typed any usual way is found. */
 export function nameKeys(name: string): string[] {
-  const written = isLatin(name) ? "" : writtenKey(name);
+  if (isLatin(name)) return [soundKey(name)].filter(Boolean);
+  const written = writtenKey(name);
   return [...new Set([written, withoutParticles(written), soundKey(name)])].filter(Boolean);
 }
 
@@ -27,11 +28,15 @@ export function withoutBrackets(name: string): string {
   return name.replace(BRACKETED, "") || name;
 }
 
-/** The names within a name: 原宿 in 明治神宮前〈原宿〉, and both halves of 熊本城・市役所前. */
-export function namesWithin(name: string): string[] {
+/** 原宿 in 明治神宮前〈原宿〉. As often it only says where a stop is: 本町（宇城）. */
+export function inBrackets(name: string): string[] {
+  return Array.from(name.matchAll(BRACKETED), ([, inside]) => inside);
+}
+
+/** Both halves of 熊本城・市役所前. */
+export function jointNames(name: string): string[] {
   const halves = withoutBrackets(name).split(/[・/／]/);
-  const bracketed = Array.from(name.matchAll(BRACKETED), ([, inside]) => inside);
-  return [...(halves.length > 1 ? halves : []), ...bracketed].filter(({ length }) => length > 1);
+  return halves.length > 1 ? halves.filter(({ length }) => length > 1) : [];
 }
 
 /** A name from each of its later words on, so that 赤十字病院 finds 熊本赤十字病院. */
@@ -43,5 +48,6 @@ export function nameEndings(name: string): string[] {
   return starts
     .slice(0, MAX_LATER_WORDS)
     .map((start) => text.slice(start))
+    .concat(inBrackets(name))
     .filter((ending) => !COMMON_ENDING.test(ending));
 }

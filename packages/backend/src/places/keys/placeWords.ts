@@ -1,7 +1,8 @@
 /** What a look-up can demand of a key, as bits. They are stored, so none may change its value. */
 export const Trait = {
-  /** The key is a name from its beginning, not from a later word. */
+  /** The key is a name from its beginning, or from one of its later words. */
   whole: 1,
+  ending: 256,
   town: 2,
   station: 4,
   stop: 8,
@@ -39,6 +40,7 @@ function word(trait: number, written: string, spelt: string, others: string): Pl
   return { trait, written: list(written), spelt: list(spelt), others: list(others) };
 }
 
+/** The first word with a trait is the general one, which stands for every place with that trait. */
 export const PLACE_WORDS: readonly PlaceWord[] = [
   word(
     Trait.station,
@@ -109,6 +111,12 @@ export const PLACE_WORDS: readonly PlaceWord[] = [
     "大学",
     "daigaku, university",
     "だいがく, univ, university of, college, dai hoc, truong dai hoc",
+  ),
+  word(
+    0,
+    "赤十字病院, 日赤病院",
+    "sekijujibyoin, nissekibyoin, red cross hospital",
+    "benh vien chu thap do",
   ),
   word(0, "城", "jo, castle", "lau dai, thanh"),
   word(0, "公園", "koen, park", "cong vien"),

@@ -58,7 +58,7 @@ export function foldSpelling(letters: string): string {
   return letters
     .replace(RESPELT, (spelling) => RESPELLINGS[spelling])
     .replace(/m(?=[bmp])/g, "n")
-    .replace(/t(?=ch)|(?<=o)[ou]+|(.)(?=\1)/g, "")
+    .replace(/t(?=ch)|(?<=o)[ou]+|(?<=(.))\1/g, "")
     .replace(/(?<=i|ha)chi(?=chom)/g, "");
 }
 

@@ -3,8 +3,8 @@ import { createReadStream } from "node:fs";
 import { basename } from "node:path";
 import { PassThrough, pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
-import yauzl from "yauzl";
 import { readCsv } from "../../core/readCsv";
+import { openZip } from "../../core/zipFile";
 
 export interface ListLine {
   number: number;
@@ -12,13 +12,14 @@ export interface ListLine {
 }
 
 async function* zippedCsv(path: string): AsyncGenerator<Buffer> {
-  const zip = await yauzl.openPromise(path);
-  for await (const entry of zip.eachEntry()) {
-    if (/^(?!__MACOSX).*\.csv$/i.test(entry.fileName)) {
-      return yield* await zip.openReadStreamPromise(entry);
-    }
+  const { files, close } = await openZip(path);
+  try {
+    const lists = files.filter((file) => /^(?!__MACOSX).*\.csv$/i.test(file.path));
+    if (lists.length !== 1) throw new Error(`the zip holds ${lists.length} .csv files, not one`);
+    yield* lists[0].read();
+  } finally {
+    close();
   }
-  throw new Error("the zip holds no .csv file");
 }
 
 function bytesOf(path: string): AsyncIterable<Buffer> {

@@ -1,9 +1,10 @@
 import { type Point, straightMetres } from "@sorosoro/contract";
-import { romanise } from "../../core/romanise";
 import { SAME_STOP_M } from "../../stops/sameStop";
 import type { IndexEntry } from "../indexEntry";
-import { nameKeys, namesWithin, withoutBrackets } from "../keys/nameKeys";
+import { inBrackets, nameKeys, withoutBrackets } from "../keys/nameKeys";
 import { stationProminence } from "../ranking";
+import { withoutStationWord } from "../stationNames";
+import { stationEnglish } from "./stationEnglish";
 
 export interface ListedStation extends Point {
   code: number;
@@ -17,33 +18,16 @@ export interface ListedStation extends Point {
 /** Stations of one name that are closer than this may well be in one municipality. */
 const NEIGHBOURS_M = 2000;
 
-const ORDINALS: Record<string, number> = { いち: 1, に: 2, さん: 3 };
-
-/** The list has no English. Beyond the reading, it needs the words that a visitor lands on. */
-function englishOf(kana: string): string {
-  const words = kana
-    .replace(/^じぇいあーる/, "JR ")
-    .replace(/こくさいくうこう/, " International Airport ")
-    .replace(/くうこう(?=$|[（だ])/, " Airport ")
-    .replace(/((?:・?だい(?:いち|に|さん))+)(?:たーみなる|びる)/g, (_, ordinals: string) => {
-      const numbers = ordinals
-        .split(/・?だい/)
-        .slice(1)
-        .map((ordinal) => ORDINALS[ordinal]);
-      return ` Terminal ${numbers.join("/")}`;
-    });
-  return romanise(words);
-}
-
 /** 四ツ谷(四ッ谷) is only another railway's spelling, and （臨） marks a seasonal station. */
 function shownName(name: string): string {
   const plain = withoutBrackets(name);
-  const [bracketed = ""] = namesWithin(name).slice(-1);
+  const [bracketed = ""] = inBrackets(name);
   const isSpelling = nameKeys(bracketed).some((key) => nameKeys(plain).includes(key));
-  return !bracketed || isSpelling ? plain : name;
+  return bracketed.length < 2 || isSpelling ? plain : name;
 }
 
 export function stationEntries(stations: readonly ListedStation[]): IndexEntry[] {
+  const allNames = new Set(stations.map(({ name }) => name));
   const qualified = stations.filter(({ railway }) => railway);
   const hasNeighbour = (station: ListedStation): boolean =>
     qualified.some((other) => {
@@ -54,7 +38,8 @@ export function stationEntries(stations: readonly ListedStation[]): IndexEntry[]
   return stations.map((station) => {
     const { code, name, kana, lat, lon, address } = station;
     const lineCount = Math.max(station.lineCount, 1);
-    const names = { ja: shownName(name), kana, en: englishOf(kana) };
+    const en = stationEnglish(name, kana, (other) => allNames.has(other));
+    const names = withoutStationWord({ ja: shownName(name), kana, en });
     const railway =
       station.railway && station.railway !== "その他" && hasNeighbour(station)
         ? station.railway

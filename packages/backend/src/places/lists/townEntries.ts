@@ -1,4 +1,4 @@
-import { kanji2number } from "@geolonia/japanese-numeral";
+import { number2kanji } from "@geolonia/japanese-numeral";
 import type { Names, Point } from "@sorosoro/contract";
 import { romanise, toHiragana } from "../../core/romanise";
 import type { IndexEntry } from "../indexEntry";
@@ -13,12 +13,13 @@ export interface Town {
   municipality: number;
   names: Names;
   position?: Point;
-  chomes: (Point & { written: string; number: number })[];
-  hamlets: (Point & { name: string })[];
+  chomes: { written: string; number: number; position: Point }[];
+  hamlets: { name: string; position: Point }[];
 }
 
 /** Sakai has 丁 where everywhere else has 丁目. */
 const CHOME = /(?<=.)((?:[二三四五六七八九]?十)?[一二三四五六七八九]|[二三四五六七八九]?十)丁目?$/;
+const CHOME_NUMBERS = Array.from({ length: 100 }, (_, number) => number2kanji(number));
 const NO_TOWN = "（大字なし）";
 /** Merged municipalities live on in their towns' names: 氷上町成松 is known as 成松. */
 const FORMER_MUNICIPALITY = /^.{2,}?[町村区](?=.{2})/;
@@ -55,9 +56,9 @@ export function addTownRow(towns: Map<string, Town>, row: TownRow, position: Poi
   towns.set(id, town);
   if (!town.names.kana) town.names = namesOf(ja, row);
 
-  if (hamlet) town.hamlets.push({ ...position, name: (chome?.[0] ?? "") + hamlet });
+  if (hamlet) town.hamlets.push({ position, name: (chome?.[0] ?? "") + hamlet });
   else if (chome)
-    town.chomes.push({ ...position, written: chome[0], number: kanji2number(chome[1]) });
+    town.chomes.push({ position, written: chome[0], number: CHOME_NUMBERS.indexOf(chome[1]) });
   else town.position = position;
 }
 
@@ -88,19 +89,19 @@ function entriesOf(town: Town, borrowed: readonly string[]): IndexEntry[] {
     {
       ...entry(
         names,
-        town.position ?? mostCentral<Point>([...chomes, ...hamlets]),
+        town.position ?? mostCentral([...chomes, ...hamlets].map((part) => part.position)),
         PROMINENCE.town,
       ),
       otherNames: [...borrowed],
       endings: shortNames,
     },
     ...chomes.map((chome) => ({
-      ...entry(chomeNames(names, chome.written, chome.number), chome, PROMINENCE.chome),
+      ...entry(chomeNames(names, chome.written, chome.number), chome.position, PROMINENCE.chome),
       otherNames: inChome(borrowed, chome.number),
       endings: inChome(shortNames, chome.number),
     })),
     ...hamlets.map((hamlet) => ({
-      ...entry({ ja: names.ja + hamlet.name }, hamlet, PROMINENCE.hamlet),
+      ...entry({ ja: names.ja + hamlet.name }, hamlet.position, PROMINENCE.hamlet),
       endings: [hamlet.name],
     })),
   ];

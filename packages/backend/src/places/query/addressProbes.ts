@@ -1,7 +1,7 @@
 import { kanji2number } from "@geolonia/japanese-numeral";
 import { nameKeys } from "../keys/nameKeys";
 import { Trait } from "../keys/placeWords";
-import { DOUBT, MATCH_SCORE } from "../ranking";
+import { DOUBT, MATCH_SCORE, WRITTEN_AS_ADDRESS_BONUS } from "../ranking";
 import { areaReadings, type Reading } from "./areaReadings";
 import { trimBreaks } from "./cleanQuery";
 import type { Gazetteer } from "./gazetteer";
@@ -21,7 +21,7 @@ const CHOME = "(?:丁目|丁(?=[\\d ]|$)|ちょうめ|[ -]?cho[u ]?me)";
 const UNIT = `(?:${CHOME}|番地|番(?![町丁])|号|[ -]?banchi)`;
 /** 1-16-21, 一丁目16番21号, 2 chome-8-1, 123番地の4; but not the numbers in 北1条 or 西11番町. */
 const NUMBERS = new RegExp(
-  `(?:${NUMBER}(?:${UNIT}[ の-]?|[の-]))*(?:${NUMBER}${UNIT}|\\d{1,6}(?![\\d条線番]|地割|-?jo|-?ban)|(?<=[の目-])${KANJI}(?= |$))`,
+  `(?:${NUMBER}(?:${UNIT}[ の-]?|[の-]))*(?:${NUMBER}${UNIT}|\\d{1,6}(?![\\d条線番]|地割|[ -]?jo(?![a-z])|-?jo|-?ban)|(?<=[の目-])${KANJI}(?= |$))`,
   "y",
 );
 const NUMBER_START =
@@ -69,7 +69,13 @@ export function addressReadings(text: string, gazetteer: Gazetteer): AddressRead
 
 export function addressProbes({ name, area, doubt, numbers, hasChome }: AddressReading): Probe[] {
   const [first, ...rest] = numbers;
-  const town = { prefix: false, area, traits: Trait.town, score: MATCH_SCORE.exact - doubt };
+  const bonus = area ? WRITTEN_AS_ADDRESS_BONUS : 0;
+  const town = {
+    prefix: false,
+    area,
+    traits: Trait.town,
+    score: MATCH_SCORE.exact + bonus - doubt,
+  };
   const chome = /\p{sc=Han}/u.test(name) ? ["丁目"] : ["丁目", "chome"];
   const keys = chome.flatMap((word) => nameKeys(`${name} ${first}${word}`));
   const inChome = { ...town, keys, house: rest };

@@ -7,6 +7,8 @@ export interface Reading {
   name: string;
   area?: number[];
   doubt: number;
+  /** The area runs into the name, as in a postal address. */
+  asAddress?: boolean;
 }
 
 const MAX_READINGS = 8;
@@ -37,14 +39,19 @@ function narrow(
   const codes = area ? named.codes.filter((code) => area.includes(code)) : named.codes;
   if (codes.length === 0) return [];
   const own = spaced || named.marked ? DOUBT.area : DOUBT.unmarkedArea;
-  const reading = { name, area: codes, doubt: Math.max(doubt, own) };
+  const reading = {
+    name,
+    area: codes,
+    doubt: Math.max(doubt, own),
+    asAddress: named.marked && !spaced,
+  };
 
   const ward = /(?:市|shi|city)$/.test(areaName) || spaced ? NEW_WARD.exec(name)?.[0] : undefined;
   if (!ward || gazetteer.areaNamed(ward)?.codes.some((code) => codes.includes(code))) {
     return [reading];
   }
   const rest = trimBreaks(name.replace(NEW_WARD, ""));
-  return [reading, { name: rest, area: codes, doubt: reading.doubt + DOUBT.area }];
+  return [reading, { ...reading, name: rest, doubt: reading.doubt + DOUBT.area }];
 }
 
 /** The text as it is, and with each run of area names taken off its front, its end or both. */

@@ -1,7 +1,7 @@
 import type { Names } from "@sorosoro/contract";
 import { soundKey } from "../keys/soundKey";
 import { withoutParticles, writtenKey } from "../keys/writtenKey";
-import type { AreaName, StoredMunicipality } from "../municipalities";
+import { type AreaName, prefectureOf, type StoredMunicipality } from "../municipalities";
 
 /** Every prefecture, county, city, ward, town and village that goes by one name. */
 export interface Area {
@@ -18,6 +18,8 @@ export interface Gazetteer {
   /** The highest id among the municipalities that it was made from. */
   stamp: number | null;
   areaNamed(name: string): Area | undefined;
+  /** Every municipality of the prefectures that these are in. */
+  around(codes: readonly number[]): number[];
   municipalityNames(code: number | null): Names | undefined;
 }
 
@@ -80,6 +82,12 @@ export function createGazetteer(municipalities: readonly StoredMunicipality[]): 
   return {
     stamp: municipalities.at(-1)?.id ?? null,
     areaNamed: (name) => areas.get(areaKey(name)),
+    around(codes) {
+      const prefectures = new Set(codes.map(prefectureOf));
+      return municipalities
+        .map(({ code }) => code)
+        .filter((code) => prefectures.has(prefectureOf(code)));
+    },
     municipalityNames: (code) => shown.get(code),
   };
 }

@@ -1,6 +1,10 @@
 import { spellOut, toHiragana } from "../../core/romanise";
 import { isLatin } from "../keys/nameKeys";
 import { foldSpelling, lettersOf } from "../keys/soundKey";
+import { writtenKey } from "../keys/writtenKey";
+import type { Probe } from "./probe";
+
+type Spellings = Pick<Probe, "keys" | "prefix" | "patterns">;
 
 const LETTERS = Array.from("abcdefghijklmnopqrstuvwxyz");
 const MORAE = Array.from(
@@ -10,6 +14,7 @@ const MORAE = Array.from(
 
 /** Anything shorter is one letter away from hundreds of names. */
 const LENGTH = { min: 4, max: 28 };
+const KANJI_LENGTH = { min: 3, max: 14 };
 
 function* edits(units: string[], alphabet: string[]): Generator<string> {
   for (let at = 0; at <= units.length; at++) {
@@ -25,16 +30,29 @@ function* edits(units: string[], alphabet: string[]): Generator<string> {
   }
 }
 
-/**
- * The keys of all that is one letter or kana from a name: wrong, missing, extra or swapped. The
- * slip is undone before the spelling is folded, since folding may have made more of it.
- */
-export function misspeltKeys(name: string): string[] {
-  const letters = lettersOf(name);
+/** The slip is undone before the spelling is folded, since folding may have made more of it. */
+function misspeltSounds(name: string, letters: string): Spellings[] {
   if (letters.length < LENGTH.min || letters.length > LENGTH.max) return [];
   const morae = toHiragana(name).match(/.[ゃゅょ]?/g) ?? [];
   const spellings = isLatin(name)
     ? edits(Array.from(letters), LETTERS)
     : edits(morae.map(lettersOf), MORAE);
-  return [...new Set(Array.from(spellings, foldSpelling))];
+  return [{ keys: [...new Set(Array.from(spellings, foldSpelling))], prefix: false }];
+}
+
+/** There are too many kanji to try, so these leave a gap for any one but the first. */
+function misspeltKanji(name: string): Spellings[] {
+  const characters = Array.from(writtenKey(name));
+  if (characters.length < KANJI_LENGTH.min || characters.length > KANJI_LENGTH.max) return [];
+  const [, second, ...later] = characters.map((_, at) => characters.with(at, "_").join(""));
+  return [
+    { keys: [characters[0]], prefix: true, patterns: [second] },
+    { keys: [characters[0] + characters[1]], prefix: true, patterns: later },
+  ];
+}
+
+/** What finds a name with one letter or kana wrong, missing, extra or swapped, or one kanji wrong. */
+export function misspellings(name: string): Spellings[] {
+  const letters = lettersOf(name);
+  return letters ? misspeltSounds(name, letters) : misspeltKanji(name);
 }

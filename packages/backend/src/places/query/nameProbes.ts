@@ -2,11 +2,16 @@ import { toHiragana } from "../../core/romanise";
 import { isLatin, nameKeys } from "../keys/nameKeys";
 import { LISTED_TRAITS, PLACE_WORDS, type PlaceWord, Trait, traitKey } from "../keys/placeWords";
 import { soundKey } from "../keys/soundKey";
-import { DOUBT, MATCH_SCORE } from "../ranking";
+import { DOUBT, MATCH_SCORE, WRITTEN_AS_ADDRESS_BONUS } from "../ranking";
 import { cutsOf, type Reading } from "./areaReadings";
 import { trimBreaks } from "./cleanQuery";
 import type { Gazetteer } from "./gazetteer";
 import type { Probe } from "./probe";
+
+interface Split {
+  stem: string;
+  word: PlaceWord;
+}
 
 /** A railway or a line before a station's name: JR熊本駅, 山手線 渋谷, Toei Mita. */
 const RAILWAY =
@@ -32,7 +37,11 @@ function beginnings(name: string): string[] {
   return folded && isLatin(name) ? keys.flatMap((key) => [key, key.slice(0, -1) + folded]) : keys;
 }
 
-function lookUp(names: string[], { area, doubt }: Reading, traits: number): Probe[] {
+function lookUp(
+  names: string[],
+  { area, doubt }: Reading,
+  traits: number,
+): [exact: Probe, prefix: Probe] {
   // Within an area, the index is read until enough keys fit: for a letter or two, most of it.
   const tooShort = area ? /^[a-z]{1,2}$/ : /^$/;
   const begun = names.flatMap(beginnings).filter((key) => !tooShort.test(key));
@@ -49,7 +58,7 @@ function lookUp(names: string[], { area, doubt }: Reading, traits: number): Prob
 }
 
 /** Finds the longest word for a sort of place at the end of a name or, in Latin letters, its front. */
-export function splitPlaceWord(name: string): { stem: string; word: PlaceWord } | undefined {
+export function splitPlaceWord(name: string): Split | undefined {
   const text = name.replace(/(?<=[a-z]{2})(?=(?:eki|station)$)/, " ");
   const cuts = [0, ...cutsOf(text)];
   const splits = [
@@ -69,38 +78,46 @@ export function splitPlaceWord(name: string): { stem: string; word: PlaceWord } 
 }
 
 /** "Sân bay Kumamoto" may be filed as Kumamoto Airport, くまもとくうこう or only 熊本空港. */
-function placeWordProbes(reading: Reading, gazetteer: Gazetteer): Probe[] {
-  const split = splitPlaceWord(reading.name);
-  if (!split) return [];
-  const { stem, word } = split;
-  const isListed = LISTED_TRAITS.includes(word.trait);
-  if (!stem && word.trait && !isListed) return [];
-
-  const doubted = { ...reading, doubt: reading.doubt + DOUBT.placeWord };
-  const writtenStems = new Set(gazetteer.areaNamed(stem)?.stems);
-  if (!stem || !isLatin(stem)) writtenStems.add(stem);
+function translatedProbes(reading: Reading, { stem, word }: Split, gazetteer: Gazetteer): Probe[] {
+  const writtenStems = new Set(isLatin(stem) ? [] : [stem]);
+  if (soundKey(stem))
+    for (const area of gazetteer.areaNamed(stem)?.stems ?? []) writtenStems.add(area);
   const names = [
     ...[...writtenStems].flatMap((written) => word.written.map((ending) => written + ending)),
-    ...(!stem || soundKey(stem) ? word.spelt.map((ending) => `${stem} ${ending}`) : []),
+    ...(soundKey(stem) ? word.spelt.map((ending) => `${stem} ${ending}`) : []),
   ];
-  if (!stem) {
-    const score = MATCH_SCORE.sort - reading.doubt + DOUBT.area;
-    const keys = isListed ? [traitKey(word.trait)] : [];
-    const [ending] = lookUp(names, doubted, 0);
-    return [ending, { keys, prefix: false, area: reading.area, traits: 0, score }];
-  }
-  return [...lookUp(names, doubted, 0), ...(word.trait ? lookUp([stem], doubted, word.trait) : [])];
+  const doubted = { ...reading, doubt: reading.doubt + DOUBT.placeWord };
+  if (!word.trait) return lookUp(names, doubted, 0);
+  const [named, begun] = lookUp([stem], doubted, word.trait);
+  return [...lookUp(names, doubted, 0), named, { ...begun, score: begun.score - DOUBT.wordsApart }];
 }
 
-/** Looks for a reading's name as it stands, without a railway, and with its last word translated. */
+/** "Bệnh viện" alone asks for any hospital, and "đại học" for any name that ends in 大学. */
+function sortProbes(reading: Reading, word: PlaceWord): Probe[] {
+  const { area, doubt } = reading;
+  const isGeneral = word.trait && word === PLACE_WORDS.find(({ trait }) => trait === word.trait);
+  if (!isGeneral)
+    return lookUp([...word.written, ...word.spelt], reading, Trait.ending).slice(0, 1);
+  const keys = LISTED_TRAITS.includes(word.trait) ? [traitKey(word.trait)] : [];
+  return [{ keys, prefix: false, area, traits: 0, score: MATCH_SCORE.sort - doubt }];
+}
+
+/** Looks for a reading's name as it stands, without a railway, and with its place word translated. */
 export function nameProbes(reading: Reading, gazetteer: Gazetteer): Probe[] {
-  const station = trimBreaks(reading.name.replace(RAILWAY, ""));
-  const onRailway = { ...reading, name: station, doubt: reading.doubt + DOUBT.area };
-  return [
-    ...lookUp([reading.name], reading, 0),
-    ...placeWordProbes(reading, gazetteer),
-    ...(station && station !== reading.name
-      ? [...lookUp([station], onRailway, Trait.station), ...placeWordProbes(onRailway, gazetteer)]
-      : []),
-  ];
+  const split = splitPlaceWord(reading.name);
+  const [exact, prefix] = lookUp([reading.name], reading, 0);
+  if (split?.stem === "") {
+    return [exact, ...(reading.area ? [] : [prefix]), ...sortProbes(reading, split.word)];
+  }
+
+  const probes = [exact, prefix, ...(split ? translatedProbes(reading, split, gazetteer) : [])];
+  if (reading.asAddress) {
+    probes.push({ ...exact, traits: Trait.town, score: exact.score + WRITTEN_AS_ADDRESS_BONUS });
+  }
+  const station = split?.word.trait === Trait.station ? split.stem : reading.name;
+  if (RAILWAY.test(station)) {
+    const onRailway = { ...reading, doubt: reading.doubt + DOUBT.area };
+    probes.push(...lookUp([station.replace(RAILWAY, "")], onRailway, Trait.station));
+  }
+  return probes;
 }

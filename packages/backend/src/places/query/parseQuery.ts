@@ -5,7 +5,7 @@ import { type AddressReading, addressProbes, addressReadings } from "./addressPr
 import { areaReadings, cutsOf, type Reading } from "./areaReadings";
 import { cleanQuery, trimBreaks } from "./cleanQuery";
 import type { Gazetteer } from "./gazetteer";
-import { misspeltKeys } from "./misspellings";
+import { misspellings } from "./misspellings";
 import { nameProbes, splitPlaceWord } from "./nameProbes";
 import type { Probe } from "./probe";
 
@@ -13,48 +13,53 @@ import type { Probe } from "./probe";
 export interface ParsedQuery {
   asTyped: Probe[];
   misspelt(): Probe[];
-  shortened(): Probe[];
+  inPart(): Probe[];
 }
 
 const MAX_SHORTENINGS = 12;
-/** So that a longer part of the query outweighs a more prominent place. */
-const SHORTENING_COST = 40;
+/** For each cut, so that more of the query outweighs a more prominent place. */
+const SHORTENING_COST = 100;
 
-function misspeltProbes({ name, area }: Reading): Probe[] {
+function misspeltProbes({ name, area, doubt }: Reading): Probe[] {
   const split = splitPlaceWord(name);
-  const probe = { prefix: false, area, traits: Trait.whole, score: MATCH_SCORE.misspelt };
-  if (split && !split.stem) return [];
+  if (split?.stem === "") return [];
   // Stations and stops are filed without the word for one.
-  return split && split.word.trait & (Trait.station | Trait.stop)
-    ? [{ ...probe, keys: misspeltKeys(split.stem), traits: Trait.whole | split.word.trait }]
-    : [{ ...probe, keys: misspeltKeys(name) }];
+  const sort = (split?.word.trait ?? 0) & (Trait.station | Trait.stop);
+  return misspellings(split && sort ? split.stem : name).map((spellings) => ({
+    ...spellings,
+    area,
+    traits: Trait.whole | sort,
+    score: MATCH_SCORE.misspelt - doubt,
+  }));
 }
 
-/** 新宿駅東口 gives 新宿駅, and an address in a hamlet that isn't listed gives its town. */
-function shortenedProbes(reading: Reading | AddressReading, gazetteer: Gazetteer): Probe[] {
+/** 新宿駅東口 gives 新宿駅, and an address in a hamlet or chōme that isn't listed gives its town. */
+function shortenedProbes(reading: Reading | AddressReading): Probe[] {
   const { name, area } = reading;
-  const shortest = area ? 1 : Math.max(2, name.length / 3);
-  const fronts = cutsOf(name)
+  const lost = "numbers" in reading;
+  const shortest = area ? 1 : Math.max(2, name.length / 4);
+  const fronts = [...cutsOf(name), name.length]
     .map((cut) => trimBreaks(name.slice(0, cut)))
-    .filter(({ length }) => length >= shortest)
-    .slice(0, MAX_SHORTENINGS);
-  return fronts.flatMap((front, at) => {
-    const score = MATCH_SCORE.partial - SHORTENING_COST * (fronts.length - at);
-    if ("numbers" in reading) {
-      const keys = nameKeys(front);
-      return {
-        keys,
-        prefix: false,
-        area,
-        traits: Trait.town,
-        score: score + MATCH_SCORE.prefix,
-        lost: true,
-      };
-    }
-    return nameProbes({ name: front, area, doubt: MATCH_SCORE.exact - score }, gazetteer)
-      .filter(({ prefix }) => !prefix)
-      .map((probe) => ({ ...probe, traits: probe.traits | Trait.whole }));
-  });
+    .filter(({ length }) => length >= shortest);
+  return fronts.slice(0, MAX_SHORTENINGS).map((front, at) => ({
+    keys: nameKeys(front),
+    prefix: false,
+    area,
+    traits: lost ? Trait.town | Trait.whole : Trait.whole,
+    score: MATCH_SCORE.partial - SHORTENING_COST * (fronts.length - at),
+    lost,
+  }));
+}
+
+/** Near a boundary, the rider and the index may well put a place in different municipalities. */
+function widenedProbes({ name, area }: Reading, gazetteer: Gazetteer): Probe[] {
+  if (!area) return [];
+  const wider = {
+    name,
+    area: gazetteer.around(area),
+    doubt: MATCH_SCORE.exact - MATCH_SCORE.misspelt,
+  };
+  return nameProbes(wider, gazetteer).filter(({ prefix }) => !prefix);
 }
 
 function worthSending(probes: Probe[]): Probe[] {
@@ -67,18 +72,20 @@ export function parseQuery(query: string, gazetteer: Gazetteer): ParsedQuery {
   const addresses = addressReadings(text, gazetteer);
   // The text as it is, and with the most that is clearly an area taken off.
   const likeliest = readings.slice(0, 2).filter(({ doubt }) => doubt < DOUBT.unmarkedArea);
-  const placedAddresses = addresses.filter(({ area, doubt }) => area && doubt < DOUBT.unmarkedArea);
+  const placedAddresses = addresses
+    .filter(({ area, doubt }) => area && doubt < DOUBT.unmarkedArea)
+    .sort((a, b) => a.name.length - b.name.length)
+    .slice(0, 2);
   return {
     asTyped: worthSending([
       ...readings.flatMap((reading) => nameProbes(reading, gazetteer)),
       ...addresses.flatMap(addressProbes),
     ]),
     misspelt: () => worthSending(likeliest.flatMap(misspeltProbes)),
-    shortened: () =>
-      worthSending(
-        [...placedAddresses, ...likeliest].flatMap((reading) =>
-          shortenedProbes(reading, gazetteer),
-        ),
-      ),
+    inPart: () =>
+      worthSending([
+        ...likeliest.flatMap((reading) => widenedProbes(reading, gazetteer)),
+        ...[...placedAddresses, ...likeliest].flatMap(shortenedProbes),
+      ]),
   };
 }

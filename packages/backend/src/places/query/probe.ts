@@ -3,6 +3,8 @@ export interface Probe {
   keys: string[];
   /** Finds the keys that are longer than one of these and begin with it, instead of the same ones. */
   prefix: boolean;
+  /** LIKE patterns, one of which a longer key must fit. */
+  patterns?: string[];
   /** The codes of the municipalities to look in. */
   area?: number[];
   /** `Trait` bits, all of which a key must have. */
