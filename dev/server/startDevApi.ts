@@ -5,6 +5,7 @@ import { createLogger } from "@sorosoro/backend/server/logger";
 import { type Api, startApi } from "@sorosoro/backend/server/startApi";
 import type { Instant } from "@sorosoro/contract";
 import cors from "cors";
+import express, { type Request, type Response } from "express";
 import { openDevDatabase, openSample } from "./databases";
 
 export interface DevApi {
@@ -15,7 +16,6 @@ export interface DevApi {
 
 /** The time on the app's dev clock, for the request being answered. */
 const devClock = new AsyncLocalStorage<Instant>();
-const allowAnyOrigin = cors();
 
 function startApiOn(database: Database): Api {
   return startApi({
@@ -33,12 +33,11 @@ export async function startDevApi(databaseUrl: string, address: ListenOptions): 
   await Promise.all([real.ready, sample.ready]);
   const servesSample = (): boolean => real.context.timetable().editions.length === 0;
 
-  const listener = await listen((request, response) => {
+  const front = express().use(cors(), (request: Request, response: Response) => {
     const { app } = servesSample() ? sample : real;
-    allowAnyOrigin(request, response, () => {
-      devClock.run(Number(request.headers["x-dev-now"]), () => app(request, response));
-    });
-  }, address);
+    devClock.run(Number(request.get("X-Dev-Now")), () => app(request, response));
+  });
+  const listener = await listen(front, address);
 
   return {
     url: listener.url,

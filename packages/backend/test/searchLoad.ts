@@ -10,7 +10,7 @@ const PATIENCE_MS = 20_000;
 export function searchClient(url: string, maxSockets = 1000) {
   const agent = new Agent({ keepAlive: true, maxSockets });
   const { hostname, port } = new URL(url);
-  const headers = { "Content-Type": "application/json", "Accept-Encoding": "gzip" };
+  const headers = { "Content-Type": "application/json", "Accept-Encoding": "gzip, deflate, br" };
   const options = {
     agent,
     hostname,

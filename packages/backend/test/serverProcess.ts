@@ -9,7 +9,12 @@ import { buildServer } from "../scripts/buildServer";
 
 /** Loaded beside the server, to tell how much memory it really holds. */
 const MEMORY_PROBE = `data:text/javascript,
-  process.on("message", () => { gc(); gc(); process.send(process.memoryUsage()); });
+  process.on("message", () => {
+    const rssBeforeGc = process.memoryUsage.rss();
+    gc();
+    gc();
+    process.send({ ...process.memoryUsage(), rssBeforeGc });
+  });
   process.channel.unref();`;
 
 /** The production build in a temporary folder, with no node_modules within its reach. */
@@ -40,7 +45,7 @@ export async function startServerProcess(folder: string, environment: NodeJS.Pro
   return {
     url,
     output: () => output,
-    async memory(): Promise<NodeJS.MemoryUsage> {
+    async memory(): Promise<NodeJS.MemoryUsage & { rssBeforeGc: number }> {
       child.send("memory");
       return (await once(child, "message"))[0];
     },
@@ -51,3 +56,5 @@ export async function startServerProcess(folder: string, environment: NodeJS.Pro
     },
   };
 }
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

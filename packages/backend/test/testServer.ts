@@ -1,9 +1,13 @@
 import { readSettings } from "../src/core/settings";
 import { createLogger } from "../src/server/logger";
-import { startServer } from "../src/server/startServer";
+import { type ServerOptions, startServer } from "../src/server/startServer";
+
+type TestOptions = Partial<Pick<ServerOptions, "now" | "logger">> & {
+  environment?: NodeJS.ProcessEnv;
+};
 
 /** The real server on a free loopback port, ready to answer. `environment` holds its settings. */
-export async function startTestServer(database, { now, environment, logger } = {}) {
+export async function startTestServer(database, { now, environment, logger }: TestOptions = {}) {
   const server = await startServer({
     database,
     settings: readSettings({ PORT: "0", RATE_LIMIT_PER_MIN: "0", ...environment }),

@@ -1,13 +1,15 @@
 import { once } from "node:events";
-import http, { type RequestListener } from "node:http";
+import http from "node:http";
 import https from "node:https";
 import { type AddressInfo, isIPv6 } from "node:net";
 import type { Duplex } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
+import type { Express } from "express";
 import { HttpError } from "../core/httpError";
 import type { Certificate } from "../core/settings";
 import { SetupError } from "../core/setupError";
 import { errorReply } from "./errorReplies";
+import { messageClassesFor } from "./messageClasses";
 
 export interface ListenOptions {
   host: string;
@@ -71,19 +73,20 @@ async function drain(server: http.Server): Promise<void> {
 }
 
 export async function listen(
-  handler: RequestListener,
+  app: Express,
   { host, port, certificate, requestTimeoutMs = 15_000 }: ListenOptions,
 ): Promise<Listener> {
-  const timeouts = {
+  const options = {
+    ...messageClassesFor(app),
     requestTimeout: requestTimeoutMs,
     connectionsCheckingInterval: Math.ceil(requestTimeoutMs / 10),
     keepAliveTimeout: KEEP_ALIVE_MS,
   };
   const server = certificate
-    ? https.createServer({ ...timeouts, ...certificate, handshakeTimeout: requestTimeoutMs })
-    : http.createServer(timeouts);
+    ? https.createServer({ ...options, ...certificate, handshakeTimeout: requestTimeoutMs })
+    : http.createServer(options);
   server.maxConnections = MAX_CONNECTIONS;
-  server.on("request", handler).on("clientError", refuse);
+  server.on("request", app).on("clientError", refuse);
 
   await once(server.listen({ host, port }), "listening").catch((error: NodeJS.ErrnoException) => {
     const cause = error.code === "EADDRINUSE" ? "the port is in use" : error.code;

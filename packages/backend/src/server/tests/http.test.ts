@@ -45,11 +45,14 @@ describe("replies", () => {
     },
   );
 
-  it("are compressed only for a caller that accepts it", async () => {
+  it.each([
+    ["gzip, deflate, br", "br"],
+    ["gzip", "gzip"],
+  ])("are compressed for a caller that accepts %s", async (codings, coding) => {
     const [packed, plain] = await Promise.all(
-      ["br, gzip", "gzip;q=0"].map((accepted) => search({ "Accept-Encoding": accepted })),
+      [codings, `${coding};q=0`].map((accepted) => search({ "Accept-Encoding": accepted })),
     );
-    expect(packed.headers.get("Content-Encoding")).toBe("gzip");
+    expect(packed.headers.get("Content-Encoding")).toBe(coding);
     expect(packed.headers.get("Content-Type")).toBe("application/json; charset=utf-8");
     expect(packed.headers.get("Vary")).toContain("Accept-Encoding");
     expect(plain.headers.get("Content-Encoding")).toBeNull();

@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { get } from "node:https";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
+import express from "express";
 import { generate } from "selfsigned";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { writeFiles } from "../../../test/feedFiles";
@@ -15,7 +16,7 @@ async function startEcho(options) {
       (body) => response.end(`got ${body}`),
       () => {},
     );
-  const listener = await listen(echo, { host: "127.0.0.1", port: 0, ...options });
+  const listener = await listen(express().use(echo), { host: "127.0.0.1", port: 0, ...options });
   onTestFinished(listener.stop);
   return listener;
 }
