@@ -2,8 +2,7 @@ import { straightMetres } from "@sorosoro/contract";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { at } from "../../../test/osmFiles";
-import { decodePolyline } from "../../core/polyline";
-import { streetsDatabase } from "./streetsDatabase";
+import { lengthOf, streetsDatabase } from "./streetsDatabase";
 
 const { add, clear, walkingAmong } = await streetsDatabase();
 
@@ -30,11 +29,6 @@ function floydWarshall(points, streets) {
       row.forEach((known, b) => (row[b] = Math.min(known, row[via] + metres[via][b])));
   }
   return metres;
-}
-
-function lengthOf(path) {
-  const line = decodePolyline(path);
-  return line.slice(1).reduce((sum, point, i) => sum + straightMetres(line[i], point), 0);
 }
 
 it("finds and draws the shortest walk between any two junctions of a random town", async () => {

@@ -1,6 +1,8 @@
+import { straightMetres } from "@sorosoro/contract";
 import { afterAll, beforeEach } from "vitest";
 import { at, writeExtract } from "../../../test/osmFiles";
 import { createTestDatabase } from "../../../test/testDatabase";
+import { decodePolyline } from "../../core/polyline";
 import { createWalking } from "../createWalking";
 import { importStreets } from "../importStreets";
 import { loadStreets } from "../loadStreets";
@@ -46,4 +48,9 @@ export function grid(west, south, east, north) {
         .join(" "),
     ),
   ];
+}
+
+export function lengthOf(path) {
+  const line = decodePolyline(path);
+  return line.slice(1).reduce((sum, point, i) => sum + straightMetres(line[i], point), 0);
 }
