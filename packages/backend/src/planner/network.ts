@@ -67,3 +67,12 @@ export function firstDepartureFrom(board: Int32Array, time: number): number {
 export function callsAt(network: Network, pole: number): Int32Array {
   return network.poleCalls.subarray(network.poleCallStart[pole], network.poleCallStart[pole + 1]);
 }
+
+/** The calls at which a rider who boards at a call can get off. */
+export function alightingsAfter({ callAlights, callPattern }: Network, board: number): number[] {
+  const calls: number[] = [];
+  for (let call = board + 1; callPattern[call] === callPattern[board]; call++) {
+    if (callAlights[call]) calls.push(call);
+  }
+  return calls;
+}

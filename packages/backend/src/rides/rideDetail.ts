@@ -1,29 +1,29 @@
-import { encode } from "@googlemaps/polyline-codec";
 import type { RideDetail } from "@sorosoro/contract";
+import { encodePolyline } from "../core/polyline";
 import { rideShape } from "../feeds/rideShape";
-import { BOARD_STRIDE, firstDepartureFrom, type Network, NEVER } from "../planner/network";
+import { type Network, NEVER } from "../planner/network";
+import { departuresBeside } from "../stops/samePole";
 import { nightEndAfter } from "../timetable/nightEnd";
 import { arrivalAt, departureAt } from "../timetable/timedRun";
-import { callAtSameEnd, partsOf, poleAt, stoppingCalls, type TimedRide } from "./timedRide";
+import { partsOf, poleAt, signsAt, stoppingCalls, type TimedRide } from "./timedRide";
 
 /** Of tonight's later departures from the same pole, the one that gets to the same stop first. */
 function nextRide(network: Network, ride: TimedRide): RideDetail["next"] {
-  const { schedule } = ride;
   const missed = departureAt(ride.run, ride.board);
-  const board = schedule.boardAt(network.callPole[ride.board]);
-  let next: RideDetail["next"];
-  let soonest = NEVER;
-  for (let at = firstDepartureFrom(board, missed + 1); at < board.length; at += BOARD_STRIDE) {
-    const [depart, call, index] = board.subarray(at, at + BOARD_STRIDE);
-    if (depart >= Math.min(soonest, nightEndAfter(missed))) break;
-    const run = schedule.runs[index];
-    const alight = callAtSameEnd(network, ride, call);
-    if (alight === undefined || arrivalAt(run, alight) >= soonest) continue;
-    soonest = arrivalAt(run, alight);
-    const { names } = run.course.feed.edition.lines[run.trips[0].pattern.line];
-    next = { lineNames: names, depart: schedule.format(depart), arrive: schedule.format(soonest) };
-  }
-  return next;
+  const [next] = departuresBeside(network, ride)
+    .map(({ run, board, alight }) => ({
+      lineNames: signsAt(run, board).lineNames,
+      depart: departureAt(run, board),
+      arrive: alight === undefined ? NEVER : arrivalAt(run, alight),
+    }))
+    .filter(
+      ({ depart, arrive }) => depart > missed && depart < nightEndAfter(missed) && arrive < NEVER,
+    )
+    .sort((a, b) => a.arrive - b.arrive || b.depart - a.depart);
+  const { schedule } = ride;
+  return (
+    next && { ...next, depart: schedule.format(next.depart), arrive: schedule.format(next.arrive) }
+  );
 }
 
 export function rideDetail(network: Network, rideId: string, ride: TimedRide): RideDetail {
@@ -36,6 +36,5 @@ export function rideDetail(network: Network, rideId: string, ride: TimedRide): R
   const points = partsOf(ride).flatMap((part) =>
     rideShape(run.course.feed.edition, part.trip.pattern, part.board, part.alight),
   );
-  const shape = encode(points.map(({ lat, lon }) => [lat, lon]));
-  return { rideId, stops, shape, next: nextRide(network, ride) };
+  return { rideId, stops, shape: encodePolyline(points), next: nextRide(network, ride) };
 }

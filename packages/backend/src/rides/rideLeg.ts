@@ -4,7 +4,7 @@ import { rideFare } from "../feeds/rideFare";
 import { tripNote } from "../feeds/tripDetails";
 import { arrivalAt, departureAt, tripCallOf } from "../timetable/timedRun";
 import { rideIdOf } from "./rideId";
-import { alertsOf, liveOf, poleAt, stoppingCalls, type TimedRide } from "./timedRide";
+import { alertsOf, liveOf, poleAt, signsAt, stoppingCalls, type TimedRide } from "./timedRide";
 
 export function legEndAt({ lat, lon, names, bay }: Pole): LegEnd {
   return { lat, lon, names, bay };
@@ -23,24 +23,22 @@ export function rideLeg(ride: TimedRide, language: Language): Leg {
   const { pattern } = start;
   const from = poleAt(run, board);
   const to = poleAt(run, alight);
-  const line = edition.lines[pattern.line];
-  const headsign = edition.headsigns[pattern.headsigns[start.position]];
-  const operator = edition.operators[line.operator].names;
+  const { lineNames, headsignNames, operatorNames } = signsAt(run, board);
   const stops = stoppingCalls(ride);
   const staysAboard = start.firstCall !== end.firstCall;
 
   return {
-    mode: line.mode,
+    mode: edition.lines[pattern.line].mode,
     fromName: nameIn(from.names, language),
     toName: nameIn(to.names, language),
     from: legEndAt(from),
     to: legEndAt(to),
-    lineName: nameIn(line.names, language),
-    lineNames: line.names,
-    headsign: nameIn(headsign, language),
-    headsignNames: headsign,
-    operatorName: nameIn(operator, language),
-    operatorNames: operator,
+    lineName: nameIn(lineNames, language),
+    lineNames,
+    headsign: nameIn(headsignNames, language),
+    headsignNames,
+    operatorName: nameIn(operatorNames, language),
+    operatorNames,
     stopCount: stops.length,
     stopBefore: stops.length > 1 ? poleAt(run, stops[stops.length - 2]).names : undefined,
     // Feeds price each trip alone, and don't say what riding through costs.

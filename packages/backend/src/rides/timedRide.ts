@@ -1,6 +1,6 @@
-import type { Alert, LiveRide } from "@sorosoro/contract";
+import type { Alert, LiveRide, StopTimetable } from "@sorosoro/contract";
 import { Call, type Pole } from "../feeds/edition";
-import { type Network, NEVER } from "../planner/network";
+import { NEVER } from "../planner/network";
 import type { DaySchedule } from "../timetable/daySchedule";
 import {
   arrivalAt,
@@ -32,6 +32,18 @@ const STOPS = Call.boards | Call.alights | Call.booked;
 export function poleAt(run: TimedRun, call: number): Pole {
   const { pattern, position } = tripCallOf(run, call);
   return run.course.feed.edition.poles[pattern.poles[position]];
+}
+
+/** What the vehicle shows as it stands at a call. */
+export function signsAt(run: TimedRun, call: number): StopTimetable["lines"][number] {
+  const { lines, headsigns, operators } = run.course.feed.edition;
+  const { pattern, position } = tripCallOf(run, call);
+  const line = lines[pattern.line];
+  return {
+    lineNames: line.names,
+    headsignNames: headsigns[pattern.headsigns[position]],
+    operatorNames: operators[line.operator].names,
+  };
 }
 
 export function partsOf({ run, board, alight }: TimedRide): RidePart[] {
@@ -85,14 +97,4 @@ export function alertsOf(ride: TimedRide): Alert[] | undefined {
     }),
   );
   return alerts.length > 0 ? [...new Set(alerts)] : undefined;
-}
-
-/** Where a vehicle boarded at `call` sets down at the stop where a ride ends, if it does. */
-export function callAtSameEnd(network: Network, ride: TimedRide, call: number): number | undefined {
-  const { callAlights, callPattern, callPole, poleStop } = network;
-  const stop = poleStop[callPole[ride.alight]];
-  for (let later = call + 1; callPattern[later] === callPattern[call]; later++) {
-    if (callAlights[later] && poleStop[callPole[later]] === stop) return later;
-  }
-  return undefined;
 }

@@ -1,7 +1,8 @@
-import { formatDay, MAX_END_WALK_M, type RoutesReply } from "@sorosoro/contract";
+import { formatDay, MAX_END_WALK_M, type RouteOption, type RoutesReply } from "@sorosoro/contract";
 import { Call, type Operator } from "../feeds/edition";
 import { findBoardings } from "../planner/boardings";
-import { callsAt } from "../planner/network";
+import type { Journey } from "../planner/journey";
+import { alightingsAfter, callsAt } from "../planner/network";
 import { type Course, operatorOf } from "../timetable/courses";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { nightEndAfter } from "../timetable/nightEnd";
@@ -73,20 +74,16 @@ function operatorToBook(
   nearby: readonly NearbyCall[],
   othersLeave: boolean,
 ): Operator | undefined {
-  const { callAlights, callBoards, callPattern, callPole } = network;
   const leavesSoon = ({ call }: NearbyCall): boolean =>
     schedule
       .runsThrough(call)
       .map((run) => departureAt(run, call))
       .some((depart) => depart >= window.leaveFrom && depart <= window.listUntil);
-  const goesThere = ({ call }: NearbyCall): boolean => {
-    for (let later = call + 1; callPattern[later] === callPattern[call]; later++) {
-      if (callAlights[later] && ends.lastWalks.some(({ pole }) => pole === callPole[later]))
-        return true;
-    }
-    return false;
-  };
-  const allAreBooked = !nearby.some(({ call }) => callBoards[call]);
+  const goesThere = ({ call }: NearbyCall): boolean =>
+    alightingsAfter(network, call).some((later) =>
+      ends.lastWalks.some(({ pole }) => pole === network.callPole[later]),
+    );
+  const allAreBooked = !nearby.some(({ call }) => network.callBoards[call]);
   const booked = nearby.find(
     (one) =>
       one.mustBook && (allAreBooked || (leavesSoon(one) && (!othersLeave || goesThere(one)))),
@@ -94,37 +91,56 @@ function operatorToBook(
   return booked && operatorOf(booked.course);
 }
 
-/** Why a search has no options, and what the rider can do instead. */
+/**
+ * Why a search has no options, and what the rider can do instead. `unlisted` are the journeys that
+ * the search found outside its window.
+ */
 export function explainEmptyList(
   surroundings: Surroundings,
   schedule: DaySchedule,
   window: SearchWindow,
+  unlisted: readonly Journey[],
   walk: RoutesReply["walk"],
 ): Explanation {
   const { timetable, ends } = surroundings;
+  const offer = (way: Way | undefined): RouteOption | undefined =>
+    way && optionWriter(surroundings, way.schedule, schedule.instantOf(window.now))(way.journey);
+
   const nearby = nearbyCalls(surroundings);
   const uncovered = lackOfCoverage(nearby, window.day);
   if (uncovered) return uncovered;
   if (walk && walk.distanceM <= MAX_END_WALK_M) return { coverage: "ok", reason: "short_walk" };
 
+  // Whoever must be there by a time would rather be early than take the next bus.
+  const [early] = unlisted
+    .filter(({ arrive }) => arrive < window.arriveFrom)
+    .sort((a, b) => b.boarding.leaveBy - a.boarding.leaveBy || a.arrive - b.arrive);
+  if (early) {
+    return {
+      coverage: "ok",
+      reason: "no_departures",
+      nextOption: offer({ schedule, journey: early }),
+    };
+  }
+
   const listedPart = { ...window, lookUntil: window.listUntil };
   const boardings = findBoardings(timetable.network, schedule, ends, listedPart, () => true);
-  const busesLeave = boardings.length > 0;
-  const operator = operatorToBook(surroundings, schedule, window, nearby, busesLeave);
+  const operator = operatorToBook(surroundings, schedule, window, nearby, boardings.length > 0);
   if (operator) {
     const booking = { operatorNames: operator.names, phone: operator.phone };
     return { coverage: "ok", reason: "booking_required", booking };
   }
 
-  let next: Way | undefined;
-  if (timetable.planner.connects(ends)) {
-    next = busesLeave
-      ? firstWay(surroundings, schedule, window.calmFrom, nightEndAfter(window.listUntil))
-      : firstWayThisWeek(surroundings, schedule, window.calmFrom);
+  if (boardings.length === 0) {
+    const next = firstWayThisWeek(surroundings, schedule, window.calmFrom);
+    return { coverage: "ok", reason: "no_departures", nextOption: offer(next) };
   }
-  const now = schedule.instantOf(window.now);
-  const nextOption = next && optionWriter(surroundings, next.schedule, now)(next.journey);
-  if (!busesLeave) return { coverage: "ok", reason: "no_departures", nextOption };
+  const next = firstWay(
+    surroundings,
+    schedule,
+    window.calmFrom,
+    nightEndAfter(window.listUntil - 1),
+  );
   const stations = next ? undefined : onwardStations(surroundings, schedule, window, boardings);
-  return { coverage: "ok", reason: "no_connection", nextOption, stations };
+  return { coverage: "ok", reason: "no_connection", nextOption: offer(next), stations };
 }

@@ -91,5 +91,5 @@ export function findRoutes(
     walk: walkAllTheWay(surroundings),
   };
   if (reply.options.length > 0) return reply;
-  return { ...reply, ...explainEmptyList(surroundings, schedule, window, reply.walk) };
+  return { ...reply, ...explainEmptyList(surroundings, schedule, window, plan.found, reply.walk) };
 }

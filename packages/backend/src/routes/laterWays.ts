@@ -64,6 +64,7 @@ export function firstWay(
   from: number,
   until: number,
 ): Way | undefined {
+  if (!surroundings.timetable.planner.connects(surroundings.ends)) return undefined;
   for (const journeys of steps(surroundings, schedule, from, until)) {
     const first = soonestOf(journeys);
     if (!first) continue;

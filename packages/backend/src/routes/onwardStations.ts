@@ -1,6 +1,7 @@
 import { MAX_CHANGE_WALK_M, nameIn, type Place, straightMetres } from "@sorosoro/contract";
 import type { Station } from "../places/loadStations";
 import type { Boarding, TimeWindow } from "../planner/journey";
+import { alightingsAfter } from "../planner/network";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { arrivalAt } from "../timetable/timedRun";
 import { lookAround, type Surroundings } from "./surroundings";
@@ -20,17 +21,18 @@ function arrivalsFrom(
   schedule: DaySchedule,
   boardings: readonly Boarding[],
 ): Map<number, number> {
-  const { callAlights, callPattern, callPole } = timetable.network;
+  const { network } = timetable;
   const arrivals = new Map<number, number>();
   const boarded = new Set<number>();
   for (const { run, call: board } of boardings) {
     if (boarded.has(board)) continue;
     boarded.add(board);
-    for (let call = board + 1; callPattern[call] === callPattern[board]; call++) {
-      const arrival = arrivalAt(schedule.runs[run], call);
-      if (callAlights[call] && arrival < (arrivals.get(callPole[call]) ?? Infinity)) {
-        arrivals.set(callPole[call], arrival);
-      }
+    for (const call of alightingsAfter(network, board)) {
+      const pole = network.callPole[call];
+      arrivals.set(
+        pole,
+        Math.min(arrivalAt(schedule.runs[run], call), arrivals.get(pole) ?? Infinity),
+      );
     }
   }
   return arrivals;

@@ -19,11 +19,12 @@ export interface SearchWindow extends TimeWindow {
   now: number;
 }
 
-/** The window that starts at an instant. Rounding up never offers a bus that has just gone. */
-function leavingAt(instant: Instant, marginMin: number): SearchWindow {
-  const wholeSecond = Math.ceil(instant / 1000) * 1000;
-  const day = japanDay(wholeSecond);
-  const now = (wholeSecond - startOfDay(day)) / 1000;
+/** Rounding up never offers a bus that has just gone. */
+function secondsInto(day: Day, instant: Instant): number {
+  return Math.ceil((instant - startOfDay(day)) / 1000);
+}
+
+function leavingAt(day: Day, now: number, marginMin: number): SearchWindow {
   return {
     day,
     now,
@@ -41,25 +42,28 @@ function endingAt(window: SearchWindow, arriveBy: number): SearchWindow {
   return { ...window, listUntil: arriveBy, lookUntil: arriveBy, arriveBy, goal: "latestStart" };
 }
 
-/** The clock limits an arrival that is still to come. For any other, nothing is tight or gone. */
-function arrivingBy(arrival: Instant, now: Instant, marginMin: number): SearchWindow {
-  const longestStart = arrival - HORIZON_MIN * MINUTE_MS;
-  const clockMatters = now < arrival && now + marginMin * MINUTE_MS > longestStart;
-  const start = leavingAt(clockMatters ? Math.max(now, longestStart) : longestStart, marginMin);
-  const secondsOf = (instant: Instant): number => (instant - startOfDay(start.day)) / 1000;
-  const arriveBy = Math.floor(secondsOf(arrival));
-  const slackFrom = clockMatters ? Math.ceil(secondsOf(now)) : start.now - 60 * marginMin;
+/**
+ * Reaches back to the morning, so that an empty list can offer an earlier way. The clock limits an
+ * arrival that is still to come; before one in the past, nothing is tight or gone.
+ */
+function arrivingBy(arrival: Instant, clock: Instant, marginMin: number): SearchWindow {
+  const day = japanDay(arrival - HORIZON_MIN * MINUTE_MS);
+  const arriveBy = Math.floor((arrival - startOfDay(day)) / 1000);
+  const morning = Math.min(arriveBy - 60 * HORIZON_MIN, nightEndAfter(0));
+  const now = clock < arrival ? secondsInto(day, clock) : morning - 60 * marginMin;
   return {
-    ...endingAt(start, arriveBy),
-    now: slackFrom,
-    calmFrom: slackFrom + 60 * marginMin,
+    ...endingAt(leavingAt(day, now, marginMin), arriveBy),
+    leaveFrom: Math.max(morning, now),
+    calmFrom: Math.max(morning, now + 60 * marginMin),
     arriveFrom: arriveBy - 60 * WINDOW_MIN,
   };
 }
 
-export function windowOf(search: RouteSearch, now: Instant): SearchWindow {
+export function windowOf(search: RouteSearch, clock: Instant): SearchWindow {
   const { arriveBy, departAt, lastBus, marginMin } = search;
-  if (arriveBy) return arrivingBy(Date.parse(arriveBy), now, marginMin);
-  const window = leavingAt(departAt ? Date.parse(departAt) : now, marginMin);
+  if (arriveBy) return arrivingBy(Date.parse(arriveBy), clock, marginMin);
+  const start = departAt ? Date.parse(departAt) : clock;
+  const day = japanDay(start);
+  const window = leavingAt(day, secondsInto(day, start), marginMin);
   return lastBus ? endingAt(window, nightEndAfter(window.now)) : window;
 }

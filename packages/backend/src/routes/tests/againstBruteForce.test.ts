@@ -88,8 +88,8 @@ test.each(Object.entries(KINDS))("%s agrees with brute force in random towns", a
   });
 
   await fc.assert(agrees, {
-    seed: Number(process.env.SEED ?? 20_260_618),
-    numRuns: Number(process.env.RUNS ?? 250),
+    seed: 20_260_618,
+    numRuns: 250,
     unbiased: true,
     endOnFailure: true,
   });

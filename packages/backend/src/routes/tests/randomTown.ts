@@ -8,59 +8,67 @@ const POLES = 14;
 
 const between = (min, max) => fc.integer({ min, max });
 const rarely = between(0, 9).map((n) => n === 0);
+const exactly = (count, fields) =>
+  fc.array(fc.record(fields), { minLength: count, maxLength: count });
 const anyPole = between(0, POLES - 1);
 
 /** A coarse grid and whole minutes make ties common, and ties are where the rules are subtle. */
-const spot = (fromM, toM) =>
-  fc.record({
-    lat: between(fromM / 150, toM / 150).map((n) => 35 + (150 * n) / METRES_PER_DEGREE),
-    lon: between(0, 2).map((n) => 135 + (150 * n) / METRES_PER_DEGREE),
-  });
+const spot = (lengthM) => ({
+  lat: between(0, lengthM / 150).map((n) => 35 + (150 * n) / METRES_PER_DEGREE),
+  lon: between(0, 2).map((n) => 135 + (150 * n) / METRES_PER_DEGREE),
+});
 
 const trip = (calls) =>
   fc.record({
     startMin: between(-20, 200),
     startS: fc.constantFrom(0, 0, 0, 30),
-    hops: fc.array(fc.record({ rideMin: between(0, 6), waitMin: fc.constantFrom(0, 0, 0, 1, 4) }), {
-      minLength: calls,
-      maxLength: calls,
-    }),
+    hops: exactly(calls, { rideMin: between(0, 6), waitMin: fc.constantFrom(0, 0, 0, 1, 4) }),
     delayMin: fc.constantFrom(...Array.from({ length: 8 }), -2, 3, 9),
     cancelled: between(0, 29).map((n) => n === 0),
   });
 
-const line = between(2, 6).chain((calls) =>
-  fc.record({
-    mode: fc.constantFrom("bus", "bus", "bus", "train"),
-    calls: fc.array(fc.record({ pole: anyPole, noPickUp: rarely, noDropOff: rarely }), {
-      minLength: calls,
-      maxLength: calls,
+/** Mostly, a line keeps to a stretch of the town and runs up it, so that crossing takes changes. */
+const line = fc
+  .tuple(between(2, 6), between(-2, POLES - 4), fc.constantFrom(4, 5, 6, 6, POLES))
+  .chain(([calls, first, reach]) =>
+    fc.record({
+      mode: fc.constantFrom("bus", "bus", "bus", "train"),
+      calls: fc
+        .tuple(
+          exactly(calls, {
+            pole: between(Math.max(0, first), Math.min(POLES - 1, first + reach)),
+            noPickUp: rarely,
+            noDropOff: rarely,
+          }),
+          between(0, 2),
+        )
+        .map(([made, wanders]) =>
+          wanders === 0 ? made : made.toSorted((a, b) => a.pole - b.pole),
+        ),
+      trips: fc.array(trip(calls), { minLength: 3, maxLength: 8 }),
     }),
-    trips: fc.array(trip(calls), { minLength: 2, maxLength: 9 }),
-  }),
-);
+  );
 
 export const towns = fc
-  .constantFrom(1500, 3000, 6000, 12_000)
+  .constantFrom(1500, 3000, 6000, 12_000, 18_000)
   .chain((lengthM) =>
     fc.record({
       hour: fc.constantFrom(8, 8, 22),
-      poles: fc.array(
-        fc.tuple(spot(0, lengthM), rarely).map(([point, isTwin]) => ({ ...point, isTwin })),
-        { minLength: POLES, maxLength: POLES },
+      poles: exactly(POLES, { ...spot(lengthM), isTwin: rarely }).map((all) =>
+        all.toSorted((a, b) => a.lat - b.lat),
       ),
-      lines: fc.array(line, { minLength: 5, maxLength: 9 }),
+      lines: fc.array(line, { minLength: 8, maxLength: 12 }),
       rules: fc.array(
         fc.record({
           from: anyPole,
-          toLine: fc.option(between(0, 4), { nil: undefined, freq: 2 }),
+          toLine: fc.option(between(0, 7), { nil: undefined, freq: 2 }),
           forbidden: fc.boolean(),
           minSeconds: fc.constantFrom(60, 600),
         }),
         { maxLength: 3 },
       ),
-      origin: fc.tuple(anyPole, between(-3, 3)),
-      destination: fc.tuple(anyPole, between(-3, 3)),
+      origin: fc.tuple(between(0, 3), between(-3, 3)),
+      destination: fc.tuple(between(POLES - 5, POLES - 1), between(-3, 3)),
     }),
   )
   .map(layOut);
