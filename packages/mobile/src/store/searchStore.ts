@@ -17,3 +17,7 @@ export function setEndpoint(end: SearchEnd, endpoint: Endpoint | undefined): voi
     [other]: endpoint && endpoint.id === search[other]?.id ? search[end] : search[other],
   }));
 }
+
+export function resetSearch(): void {
+  useSearch.setState(useSearch.getInitialState());
+}

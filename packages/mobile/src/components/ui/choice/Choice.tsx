@@ -11,6 +11,8 @@ interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Replaces the label and the detail for the screen reader. */
+  spoken?: string;
   /** For a label that is not in the app's language. */
   language?: Language;
 }
@@ -46,6 +48,7 @@ export function Choice<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={chosen}
+            aria-label={option.spoken}
             {...(option.language && { accessibilityLanguage: option.language })}
             onPress={() => onChange(option.value)}
             style={[styles.segment, { flexBasis }, chosen && styles.chosen]}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/theme/tokens";
 import { type FrameProps, ScreenFrame } from "./ScreenFrame";
 
+export const ROW_GAP = SPACE.md;
+
 interface Props<Item> extends FrameProps {
   list: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
   /** Scrolls above the rows. */
@@ -45,7 +47,7 @@ export function ListScreen<Item>({ list, above, below, ...frame }: Props<Item>):
 }
 
 const styles = StyleSheet.create({
-  gap: { height: SPACE.md },
+  gap: { height: ROW_GAP },
   above: { gap: SPACE.md, paddingBottom: SPACE.md },
   below: { gap: SPACE.md, paddingTop: SPACE.md },
 });

@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button/Button";
 import { Notice } from "@/components/ui/notice/Notice";
 import { Screen } from "@/components/ui/screen/Screen";
-import { useSearch } from "@/store/searchStore";
+import { resetSearch } from "@/store/searchStore";
 
 export function CrashView({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
 
   function restart(): void {
     // With no search to show, a results screen leads home and can't fail in the same way again.
-    useSearch.setState(useSearch.getInitialState());
+    resetSearch();
     void retry();
   }
 

@@ -1,0 +1,1 @@
+export { SavedPlacesView as default } from "@/features/saved-places/components/SavedPlacesView";
