@@ -3,7 +3,7 @@ import { createReadStream } from "node:fs";
 import { parse as parsePath } from "node:path";
 import { type DownloadOptions, withLocalFile, withoutSecrets } from "../core/download";
 import { parsePrefecture } from "../core/prefectures";
-import { readCsv } from "../feeds/gtfs/readCsv";
+import { readCsv } from "../core/readCsv";
 import { type Catalogue, type ListedFeed, plainText } from "./catalogue";
 import { openLicence } from "./licences";
 

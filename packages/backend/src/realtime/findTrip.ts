@@ -1,7 +1,14 @@
-import { type Day, DAY_MS, type Instant, japanDay, startOfDay } from "@sorosoro/contract";
+import {
+  type Day,
+  DAY_MS,
+  type Instant,
+  japanDay,
+  MINUTE_MS,
+  startOfDay,
+} from "@sorosoro/contract";
 import type { Edition, LoadedEdition, Pattern } from "../feeds/edition";
 import { DATE, TIME } from "../feeds/gtfs/fieldValues";
-import { remember } from "../feeds/numbering";
+import { remember } from "../core/remember";
 import { publishedTripId, tripIds } from "../feeds/tripDetails";
 import { type TripDescriptor, TripRelationship } from "./liveMessage";
 
@@ -17,9 +24,9 @@ export interface TripRun extends Trip {
 }
 
 /** With no date, news is of today's run unless yesterday's or tomorrow's is this near. */
-const OTHER_DAY_MS = 3 * 3_600_000;
+const OTHER_DAY_MS = 180 * MINUTE_MS;
 /** A vehicle that keeps only an interval is taken for the listed run that starts this near. */
-const UNSCHEDULED_START_S = 900;
+const UNSCHEDULED_START_MS = 15 * MINUTE_MS;
 
 const tripsByEdition = new WeakMap<Edition, Map<string, Trip[]>>();
 
@@ -63,26 +70,26 @@ function distance(instant: Instant, from: Instant, to: Instant): number {
   return Math.max(from - instant, instant - to, 0);
 }
 
-/** How ill a run fits the date and time that a descriptor gives: Infinity if it is another run. */
-function misfit(run: TripRun, descriptor: TripDescriptor, sentAt: Instant): number {
-  const [ready, leaves, ends] = spanOf(run);
-  const date = descriptor.startDate ? DATE.parse(descriptor.startDate) : run.serviceDay;
-  if (date === undefined) return Infinity;
-  let startMisfit = date === run.serviceDay ? 0 : Infinity;
-  if (descriptor.startTime) {
-    // As instants, 24:20:00 on one date and 00:20:00 on the next are the same start.
-    const start = startOfDay(date) + (TIME.parse(descriptor.startTime) ?? Infinity) * 1000;
-    startMisfit = distance(start, ready, leaves);
-    if (!descriptor.startDate) startMisfit %= DAY_MS;
-  }
-  const keepsInterval = descriptor.scheduleRelationship === TripRelationship.unscheduled;
-  if (!(startMisfit <= (keepsInterval ? UNSCHEDULED_START_S * 1000 : 0))) return Infinity;
-  if (descriptor.startDate) return startMisfit;
+/** How far a run starts from when a descriptor says: Infinity if it is on another day. */
+function startGap(run: TripRun, { startDate, startTime }: TripDescriptor): number {
+  const date = startDate ? DATE.parse(startDate) : run.serviceDay;
+  if (!startTime) return date === run.serviceDay ? 0 : Infinity;
+  const seconds = TIME.parse(startTime);
+  if (date === undefined || seconds === undefined) return Infinity;
+  // As instants, 24:20:00 on one date and 00:20:00 on the next are the same start.
+  const [ready, leaves] = spanOf(run);
+  const gap = distance(startOfDay(date) + seconds * 1000, ready, leaves);
+  return startDate ? gap : gap % DAY_MS;
+}
 
-  const away = distance(sentAt, leaves, ends);
-  return run.serviceDay === japanDay(sentAt) || away <= OTHER_DAY_MS
-    ? startMisfit + away
-    : Infinity;
+/** The run of a trip that news with no date is of, if any. */
+function undatedRun(runs: TripRun[], sentAt: Instant): TripRun[] {
+  const isNear = (run: TripRun): boolean => {
+    const [, leaves, ends] = spanOf(run);
+    return distance(sentAt, leaves, ends) <= OTHER_DAY_MS;
+  };
+  const run = runs.find(isNear) ?? runs.find(({ serviceDay }) => serviceDay === japanDay(sentAt));
+  return run ? [run] : [];
 }
 
 /** The one run of this edition that a descriptor names. Nothing if it names none, or several. */
@@ -93,14 +100,17 @@ export function findTrip(
 ): TripRun | undefined {
   const { edition } = loaded;
   const day = DATE.parse(descriptor.startDate ?? "") ?? japanDay(sentAt);
+  const keepsInterval = descriptor.scheduleRelationship === TripRelationship.unscheduled;
+  const isRunning = ({ pattern, trip, serviceDay }: TripRun): boolean =>
+    loaded.servicesOn(serviceDay)?.running[pattern.services[trip]] === 1;
+
   const [best, second] = namedTrips(edition, descriptor)
-    .flatMap((trip) =>
-      [day - 1, day, day + 1].map((serviceDay) => ({ ...trip, edition, serviceDay })),
-    )
-    .map((run) => ({ run, misfit: misfit(run, descriptor, sentAt) }))
-    .filter(({ run: { pattern, trip, serviceDay }, misfit }) => {
-      return misfit < Infinity && loaded.servicesOn(serviceDay)?.running[pattern.services[trip]];
+    .flatMap((trip) => {
+      const runs = [day - 1, day, day + 1].map((serviceDay) => ({ ...trip, edition, serviceDay }));
+      return descriptor.startDate ? runs : undatedRun(runs, sentAt);
     })
-    .toSorted((a, b) => a.misfit - b.misfit);
-  return best?.misfit === second?.misfit ? undefined : best.run;
+    .map((run) => ({ run, gap: startGap(run, descriptor) }))
+    .filter(({ run, gap }) => gap <= (keepsInterval ? UNSCHEDULED_START_MS : 0) && isRunning(run))
+    .toSorted((a, b) => a.gap - b.gap);
+  return best?.gap === second?.gap ? undefined : best.run;
 }

@@ -79,13 +79,18 @@ export interface LiveMessage {
   alerts: ServiceAlert[];
 }
 
+function decodeFeedMessage(bytes: Uint8Array): FeedMessage {
+  const codec = bindings.transit_realtime.FeedMessage;
+  try {
+    return codec.toObject(codec.decode(bytes), { longs: Number, arrays: true }) as FeedMessage;
+  } catch {
+    throw new Error("it is not a GTFS-Realtime message");
+  }
+}
+
 export function decodeLiveMessage(bytes: Uint8Array): LiveMessage {
-  const { FeedMessage: codec, FeedHeader } = bindings.transit_realtime;
-  const { header, entity } = codec.toObject(codec.decode(bytes), {
-    longs: Number,
-    arrays: true,
-  }) as FeedMessage;
-  if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
+  const { header, entity } = decodeFeedMessage(bytes);
+  if (header.incrementality === bindings.transit_realtime.FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new Error("it is a DIFFERENTIAL feed, which GTFS-Realtime leaves unspecified");
   }
   if (!header.timestamp) throw new Error("its header has no timestamp, so its age is unknown");

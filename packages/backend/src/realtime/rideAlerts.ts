@@ -1,7 +1,8 @@
 import { type Alert, alertSchema, type Language, type Names } from "@sorosoro/contract";
-import { DATE, TIME } from "../feeds/gtfs/fieldValues";
-import { publishedTripId, tripId } from "../feeds/tripDetails";
-import type { EntitySelector, ServiceAlert, TranslatedString, TripDescriptor } from "./liveMessage";
+import type { Pattern } from "../feeds/edition";
+import { remember } from "../core/remember";
+import { fitsPattern, fitsRide } from "./informedEntity";
+import type { ServiceAlert, TranslatedString } from "./liveMessage";
 import type { AlertedRide } from "./liveTimes";
 
 // Each leg of each option carries its alerts, so these bound the size of a reply.
@@ -36,42 +37,6 @@ function wordsOf({ headerText, descriptionText, url }: ServiceAlert): Alert | un
   return title && { title, body, url: alertSchema.shape.url.safeParse(namesOf(url)?.ja).data };
 }
 
-/** Each field that is given must agree, and at least one must be given. */
-function agree(...pairs: [given: unknown, actual: unknown][]): boolean {
-  const given = pairs.filter(([value]) => value !== undefined && value !== "");
-  return given.length > 0 && given.every(([value, actual]) => value === actual);
-}
-
-function isTrip(descriptor: TripDescriptor, ride: AlertedRide): boolean {
-  const { edition, pattern, trip, serviceDay } = ride;
-  const { startDate, startTime } = descriptor;
-  const wait = pattern.departures[pattern.timings[trip] * pattern.poles.length];
-  return agree(
-    [descriptor.tripId, publishedTripId(tripId(pattern, trip))],
-    [descriptor.routeId, edition.lines[pattern.line].id],
-    [descriptor.tripId ? undefined : descriptor.directionId, pattern.direction],
-    [startDate && DATE.parse(startDate), serviceDay],
-    [startTime && TIME.parse(startTime), pattern.starts[trip] + wait],
-  );
-}
-
-function concerns(selector: EntitySelector, ride: AlertedRide): boolean {
-  const { edition, pattern, board, alight } = ride;
-  const line = edition.lines[pattern.line];
-  const isEnd = (stopId: string): boolean =>
-    [board, alight]
-      .map((call) => edition.poles[pattern.poles[call]])
-      .some(({ id, parentId }) => id === stopId || parentId === stopId);
-  return agree(
-    [selector.agencyId, edition.operators[line.operator].id],
-    [selector.routeId, line.id],
-    [selector.routeType, line.routeType],
-    [selector.directionId, pattern.direction ?? selector.directionId],
-    [selector.stopId && isEnd(selector.stopId), true],
-    [selector.trip && isTrip(selector.trip, ride), true],
-  );
-}
-
 function isActiveDuring({ activePeriod }: ServiceAlert, { depart, arrive }: AlertedRide): boolean {
   return (
     activePeriod.length === 0 ||
@@ -85,21 +50,40 @@ function severityOf({ severityLevel = UNKNOWN_SEVERITY }: ServiceAlert): number 
   return severityLevel === UNKNOWN_SEVERITY ? WARNING_SEVERITY : severityLevel;
 }
 
-/** Makes the look-up of a ride's alerts: the most severe first, and each wording once. */
-export function rideAlerts(alerts: readonly ServiceAlert[]): (ride: AlertedRide) => Alert[] {
-  const worded = alerts
+interface WordedAlert extends ServiceAlert {
+  words: Alert;
+}
+
+/** The most severe first. Alerts with the same words share one object. */
+function worded(alerts: readonly ServiceAlert[]): WordedAlert[] {
+  const wordings = new Map<string, Alert>();
+  return alerts
     .toSorted((a, b) => severityOf(b) - severityOf(a))
     .flatMap((alert) => {
       const words = wordsOf(alert);
-      return words ? { alert, words, key: JSON.stringify(words) } : [];
+      return words
+        ? { ...alert, words: remember(wordings, JSON.stringify(words), () => words) }
+        : [];
     });
+}
+
+function narrowedTo({ edition, pattern }: AlertedRide, alerts: WordedAlert[]): WordedAlert[] {
+  return alerts.flatMap((alert) => {
+    const informedEntity = alert.informedEntity.filter((selector) =>
+      fitsPattern(selector, edition, pattern),
+    );
+    return informedEntity.length > 0 ? { ...alert, informedEntity } : [];
+  });
+}
+
+/** Makes the look-up of a ride's alerts. A search asks it of every leg, so it sifts by pattern once. */
+export function rideAlerts(alerts: readonly ServiceAlert[]): (ride: AlertedRide) => Alert[] {
+  const all = worded(alerts);
+  const byPattern = new Map<Pattern, WordedAlert[]>();
   return (ride) => {
-    const found = new Map<string, Alert>();
-    for (const { alert, words, key } of worded) {
-      if (found.size === MAX_ALERTS) break;
-      if (!isActiveDuring(alert, ride)) continue;
-      if (alert.informedEntity.some((selector) => concerns(selector, ride))) found.set(key, words);
-    }
-    return [...found.values()];
+    const found = remember(byPattern, ride.pattern, () => narrowedTo(ride, all))
+      .filter((alert) => isActiveDuring(alert, ride))
+      .filter(({ informedEntity }) => informedEntity.some((selector) => fitsRide(selector, ride)));
+    return [...new Set(found.map(({ words }) => words))].slice(0, MAX_ALERTS);
   };
 }
