@@ -31,6 +31,8 @@ function accessibilityFaults(page: Page) {
     const { violations } = await (window as unknown as { axe: typeof axe }).axe.run({
       resultTypes: ["violations"],
       preload: false,
+      // A name is shown in two scripts but spoken once, from its reading, so the two must differ.
+      rules: { "label-content-name-mismatch": { enabled: false } },
     });
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),

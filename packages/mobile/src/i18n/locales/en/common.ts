@@ -12,7 +12,7 @@ export const common = {
   fromPlace: "From {{name}}",
   chooseOrigin: "Choose a starting point",
   chooseDestination: "Choose a destination",
-  minutes: "{{count}} min",
+  minutes: "{{count}}\u00a0min",
   spokenMinutes_one: "{{count}} minute",
   spokenMinutes_other: "{{count}} minutes",
   saveFailed: "Your last change couldn’t be saved. Check that the phone has free space.",

@@ -12,7 +12,7 @@ export const common = {
   fromPlace: "Từ {{name}}",
   chooseOrigin: "Chọn điểm đi",
   chooseDestination: "Chọn điểm đến",
-  minutes: "{{count}} phút",
+  minutes: "{{count}}\u00a0phút",
   spokenMinutes_other: "{{count}} phút",
   saveFailed: "Không lưu được thay đổi vừa rồi. Hãy kiểm tra dung lượng trống của máy.",
   crash: {
