@@ -25,7 +25,7 @@ const LOOKS: Record<TripPhase, { icon: LucideIcon; ink: ColorName; fill: ColorNa
   leaveNow: { icon: Footprints, ink: "onPrimary", fill: "tight" },
   departed: { icon: Bus, ...TONES.primary },
   underWay: { icon: MapPin, ...TONES.primary },
-  busLost: { icon: TriangleAlert, ink: "onPrimary", fill: "danger" },
+  disrupted: { icon: TriangleAlert, ink: "onPrimary", fill: "danger" },
 };
 
 interface Props {
@@ -37,15 +37,17 @@ interface Props {
 export function HeadlineCard({ trip, onOpen }: Props): ReactNode {
   const { t } = useTranslation("trip");
   const { stacked } = useTheme();
-  const { icon, ink, fill } = LOOKS[tripPhase(trip)];
+  const phase = tripPhase(trip);
+  const { icon, ink, fill } = LOOKS[phase];
   const { title, details } = tripHeadline(trip);
   const spoken = tripHeadline(trip, "spoken");
-  const trouble = onOpen && !trip.isBusLost ? trip.disruption : undefined;
+  const trouble = onOpen && phase !== "disrupted" ? trip.disruption : undefined;
   const spokenTrouble = trouble && disruptionWords(trouble, trip.language, "spoken").title;
 
   return (
     <Card
       accessible
+      testID={onOpen && "trip-banner"}
       role={onOpen ? "button" : "group"}
       aria-label={joinWords(
         [spoken.title, spokenTrouble, ...spoken.details],

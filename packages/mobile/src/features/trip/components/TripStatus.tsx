@@ -6,6 +6,7 @@ import { DepartureCard } from "@/features/route-detail/components/DepartureCard"
 import { CURRENT_LOCATION, isCurrentLocation } from "@/lib/endpoint";
 import { useActiveTrip } from "../hooks/useActiveTrip";
 import type { TrackedTrip } from "../lib/trackedTrip";
+import { tripPhase } from "../lib/tripHeadline";
 import { DisruptionNotice } from "./DisruptionNotice";
 import { HeadlineCard } from "./HeadlineCard";
 import { TrackingNotes } from "./TrackingNotes";
@@ -32,7 +33,7 @@ export function TripStatus({ tracked }: { tracked: TrackedTrip }): ReactNode {
   return (
     <>
       {disruption && <DisruptionNotice disruption={disruption} onSearchAgain={searchAgain} />}
-      {!trip.isBusLost && progress}
+      {tripPhase(trip) !== "disrupted" && progress}
       <TrackingNotes trip={trip} />
     </>
   );

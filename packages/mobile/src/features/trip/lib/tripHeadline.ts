@@ -11,10 +11,12 @@ import { rideNames, type Script } from "./rideNames";
 const LONGEST_COUNT_MS = 60 * MINUTE_MS;
 
 /** The trip's states as a rider feels them: `pending` turns urgent at the set-off time. */
-export type TripPhase = "wait" | "setOff" | "leaveNow" | "departed" | "underWay" | "busLost";
+export type TripPhase = "wait" | "setOff" | "leaveNow" | "departed" | "underWay" | "disrupted";
 
-export function tripPhase({ state, now, setOff, isBusLost }: ActiveTrip): TripPhase {
-  if (isBusLost) return "busLost";
+export function tripPhase({ state, now, setOff, isBusLost, disruption }: ActiveTrip): TripPhase {
+  // Trouble further on must not hide the countdown, but it does put the arrival time in doubt.
+  const hasLeft = state === "departed" || state === "ended";
+  if (isBusLost || (disruption && hasLeft)) return "disrupted";
   if (state === "pending") return now < setOff ? "wait" : "setOff";
   return state === "ended" ? "underWay" : state;
 }
@@ -29,7 +31,7 @@ export function tripHeadline(trip: ActiveTrip, script: Script = "text"): Headlin
   const { now, language, disruption } = trip;
   const t = i18n.getFixedT(language, "trip");
 
-  if (disruption && trip.isBusLost) {
+  if (disruption && tripPhase(trip) === "disrupted") {
     const { title, body } = disruptionWords(disruption, language, script);
     return { title, details: [body] };
   }
