@@ -1,4 +1,4 @@
-import { encode } from "@googlemaps/polyline-codec";
+import polylineCodec from "@googlemaps/polyline-codec";
 import type {
   Place,
   RideDetail,
@@ -49,6 +49,16 @@ export const EVENTFUL: RouteOption = {
   fareYen: 430,
   isLast: true,
 };
+EVENTFUL.legs[0].path = polylineCodec.encode([
+  [35.6603, 139.7079],
+  [35.6593, 139.7083],
+]);
+
+export const NEXT_TRAIN = {
+  lineNames: { ja: "大江戸線", en: "Oedo Line" },
+  depart: iso("8:37"),
+  arrive: iso("8:47"),
+};
 
 export const NEARBY_STOPS: RoutesReply["stops"] = [
   { ...POLES.aoyama, distanceM: 400 },
@@ -61,8 +71,11 @@ export function rideDetails(option: RouteOption, next?: RideDetail["next"]) {
     ...pole,
     time: iso(["8:17", "8:22", "8:26"][index]),
   }));
-  const shape = encode([[35.6582, 139.715], ...stops.slice(1).map(({ lat, lon }) => [lat, lon])]);
-  const tunnel = encode([
+  const shape = polylineCodec.encode([
+    [35.6582, 139.715],
+    ...stops.slice(1).map(({ lat, lon }) => [lat, lon]),
+  ]);
+  const tunnel = polylineCodec.encode([
     [35.6555, 139.7375],
     [35.6565, 139.7555],
   ]);

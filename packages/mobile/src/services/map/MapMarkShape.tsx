@@ -35,8 +35,13 @@ export function MapMarkShape({ mark, isSelected }: Props): ReactNode {
       )}
       {mark.kind === "destination" && (
         <>
-          <Circle r={12} fill={colors.text} {...edge} />
-          <Path d="M-4.5 6.5V-6H6L3.5 -2.5L6 1H-2.8V6.5Z" fill={colors.card} />
+          <Path
+            d="M-2 0V-17H17L13 -10.5L17 -4H2V0Z"
+            fill={colors.text}
+            {...edge}
+            strokeLinejoin="round"
+          />
+          <Circle r={4} fill={colors.text} />
         </>
       )}
       {mark.kind === "step" && (

@@ -122,6 +122,6 @@ function JourneyMap({ search, answer, option }: Journey): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  map: { overflow: "hidden" },
+  map: { maxHeight: 440, overflow: "hidden" },
   views: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginTop: 6 },
 });

@@ -70,12 +70,15 @@ export const OptionRow = memo(function OptionRow({
           time={option.leaveBy}
           now={now}
           color={greyed ? ink : "primary"}
-        />
-        {!stacked && <Icon icon={ArrowRight} size={16} color="secondary" />}
+        >
+          {!stacked && <Icon icon={ArrowRight} size={16} color="secondary" />}
+        </BigTime>
         <View style={styles.arrive}>
           <BigTime label={t("row.arrive")} time={option.arrive} now={now} color={ink} />
         </View>
-        <Badge {...verdicts[comfort]} />
+        <View style={[styles.wraps, !stacked && styles.verdict]}>
+          <Badge {...verdicts[comfort]} />
+        </View>
       </View>
       <IconLine icon={Footprints} color={ink}>
         <Text color={ink}>
@@ -104,18 +107,24 @@ interface BigTimeProps {
   time: string;
   now: Instant;
   color: ColorName;
+  /** Follows the numerals on their line. */
+  children?: ReactNode;
 }
 
-function BigTime({ label, time, now, color }: BigTimeProps): ReactNode {
+function BigTime({ label, time, now, color, children }: BigTimeProps): ReactNode {
+  const styles = useStyles();
   const day = otherDay(time, now, useLanguage());
   return (
-    <View style={useStyles().time}>
+    <View style={styles.wraps}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
-      <Text variant="numeral" color={color}>
-        {clockTime(time)}
-      </Text>
+      <View style={styles.numerals}>
+        <Text variant="numeral" color={color}>
+          {clockTime(time)}
+        </Text>
+        {children}
+      </View>
       {day !== undefined && (
         <Text variant="caption" weight="bold" color={color}>
           {day}
@@ -159,11 +168,19 @@ function Particulars({ option }: { option: RouteOption }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { gap: 6, paddingVertical: SPACE.md, borderWidth: 2, borderColor: "transparent" },
+  card: {
+    gap: 6,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
   best: { borderColor: colors.primary },
-  times: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
+  times: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, rowGap: SPACE.xs },
+  numerals: { flexDirection: "row", alignItems: "center", gap: 6 },
+  verdict: { alignSelf: "center" },
   stackedTimes: { alignItems: "flex-start", gap: SPACE.xs },
-  time: { maxWidth: "100%" },
+  wraps: { maxWidth: "100%" },
   arrive: { flexGrow: 1, maxWidth: "100%" },
   particulars: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
 }));

@@ -2,6 +2,7 @@ import type { RouteOption } from "@sorosoro/contract";
 import MapIcon from "lucide-react-native/icons/map";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button/IconButton";
 import { ListScreen } from "@/components/ui/screen/ListScreen";
 import { SearchTimeBar } from "@/features/search-time/components/SearchTimeBar";
@@ -11,6 +12,7 @@ import { useNow } from "@/hooks/useNow";
 import { calendarDate, clockTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import { useSettings } from "@/store/settingsStore";
+import { useTheme } from "@/theme/ThemeProvider";
 import { useRouteSearch } from "../api/useRouteSearch";
 import { useDestinationName } from "../hooks/useDestinationName";
 import { useHeldUnderFinger } from "../hooks/useHeldUnderFinger";
@@ -30,8 +32,9 @@ const SLACK_REFRESH_MS = 30_000;
 
 /** A search's options. The time is this screen's own, so the next search from home is from now. */
 export function Results({ origin, destination, onward, time: firstTime }: Search): ReactNode {
-  const { t } = useTranslation(["results", "map"]);
+  const { t } = useTranslation("map");
   const language = useLanguage();
+  const { stacked } = useTheme();
   const { marginMin, showTight } = useSettings();
 
   const [time, setTime] = useState(firstTime);
@@ -83,30 +86,30 @@ export function Results({ origin, destination, onward, time: firstTime }: Search
       eyebrow={joinWords([from, when], "fact", language)}
       actions={
         answer && (
-          <>
-            <RefreshButton isBusy={query.isFetching} onPress={refresh} />
-            <IconButton
-              icon={MapIcon}
-              label={t("map:title")}
-              onPress={() => showJourney("/map", { search, answer, option: best })}
-            />
-          </>
+          <IconButton
+            icon={MapIcon}
+            label={t("title")}
+            onPress={() => showJourney("/map", { search, answer, option: best })}
+          />
         )
       }
-      pinned={<SearchTimeBar time={time} onChange={searchAt} />}
       above={
-        answer ? (
-          <>
+        <>
+          <View style={stacked ? styles.stackedControls : styles.controls}>
+            <SearchTimeBar time={time} onChange={searchAt} />
+            {answer && <RefreshButton isBusy={query.isFetching} onPress={refresh} />}
+          </View>
+          {answer ? (
             <AnswerNotes search={search} answer={answer} error={error} onRetry={refresh} />
-            {options.length > 0 ? (
-              <ListStatus groups={groups} onSearchAt={searchAt} />
-            ) : (
-              <NoBuses search={search} answer={answer} now={now} onSearchAt={searchAt} />
-            )}
-          </>
-        ) : (
-          <Unanswered error={error} onRetry={refresh} />
-        )
+          ) : (
+            <Unanswered error={error} onRetry={refresh} />
+          )}
+          {options.length > 0 ? (
+            <ListStatus groups={groups} onSearchAt={searchAt} />
+          ) : (
+            answer && <NoBuses search={search} answer={answer} now={now} onSearchAt={searchAt} />
+          )}
+        </>
       }
       list={{
         ...fingerHandlers,
@@ -122,3 +125,8 @@ export function Results({ origin, destination, onward, time: firstTime }: Search
     />
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between" },
+  stackedControls: { alignItems: "flex-start" },
+});

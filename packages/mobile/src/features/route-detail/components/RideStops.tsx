@@ -1,11 +1,15 @@
 import type { RideDetail } from "@sorosoro/contract";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Note } from "@/components/ui/note/Note";
 import { Spoken } from "@/components/ui/spoken/Spoken";
 import { Text } from "@/components/ui/text/Text";
+import { Touchable } from "@/components/ui/touchable/Touchable";
+import { IconLine } from "@/features/results/components/IconLine";
 import { TwoScripts } from "@/features/results/components/TwoScripts";
 import { joinWords } from "@/features/results/lib/legWords";
 import { clockTime } from "@/i18n/formatTime";
@@ -20,8 +24,29 @@ interface Props {
   onRetry: () => void;
 }
 
-/** The stops between boarding and getting off. */
-export function RideStops({ stops, isLoading, onRetry }: Props): ReactNode {
+/** The stops between boarding and getting off, on request. */
+export function RideStops(props: Props): ReactNode {
+  const { t } = useTranslation("routeDetail");
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.toggle}>
+        <IconLine icon={isOpen ? ChevronUp : ChevronDown} color="primary">
+          <Text variant="caption" weight="bold" color="primary">
+            {t("allStops")}
+          </Text>
+        </IconLine>
+      </Touchable>
+      {isOpen && (
+        <View style={styles.list}>
+          <StopList {...props} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function StopList({ stops, isLoading, onRetry }: Props): ReactNode {
   const { t } = useTranslation(["routeDetail", "common"]);
   const language = useLanguage();
   const { stacked } = useTheme();
@@ -57,5 +82,7 @@ export function RideStops({ stops, isLoading, onRetry }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  toggle: { justifyContent: "center" },
+  list: { gap: 6, paddingBottom: SPACE.sm },
   stop: { flexDirection: "row", gap: SPACE.sm },
 });

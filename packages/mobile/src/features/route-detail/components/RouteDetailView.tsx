@@ -11,6 +11,7 @@ import { JapanTimeNote } from "@/components/time/JapanTimeNote";
 import { IconButton } from "@/components/ui/icon-button/IconButton";
 import { Note } from "@/components/ui/note/Note";
 import { Screen } from "@/components/ui/screen/Screen";
+import { Section } from "@/components/ui/section/Section";
 import { outdateSearches } from "@/features/results/api/useRouteSearch";
 import { TimesFootnote } from "@/features/results/components/TimesFootnote";
 import { useDestinationName } from "@/features/results/hooks/useDestinationName";
@@ -58,6 +59,7 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
     router.back();
   }
 
+  const timeline = <Timeline option={option} origin={origin} destination={destination} />;
   const summary = [
     t("arrive", { time: dayAndTime(option.arrive, now, language) }),
     option.fareYen !== undefined && t("leg:fare", { yen: option.fareYen }),
@@ -75,7 +77,9 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
         />
       }
       footer={
-        canBeTaken && <TrackButton option={option} origin={origin} destination={destination} />
+        canBeTaken && (
+          <TrackButton option={option} origin={origin} destination={destination} onward={onward} />
+        )
       }
     >
       {disruption && (
@@ -88,7 +92,7 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
         <Note icon={Locate} tone="tight" text={t("common:location.approximate")} />
       )}
       <JapanTimeNote />
-      <Timeline option={option} origin={origin} destination={destination} />
+      {canBeTaken ? timeline : <Section title={t("chosenRoute")}>{timeline}</Section>}
       <TimesFootnote options={[option]} />
       {onward && !isCurrentLocation(destination) && (
         <ContinueButton station={destination} destination={onward.point} />

@@ -63,22 +63,25 @@ function OnFoot({ way }: { way: Exclude<Way, { kind: "ride" }> }): ReactNode {
   const { t } = useTranslation("routeDetail");
   const language = useLanguage();
 
-  function words(voice: "text" | "spoken"): string {
-    const wait = minuteWords(way.waitMin, language)[voice];
-    if (way.kind === "wait") return t("wait", { wait });
+  function words(voice: "text" | "spoken"): string[] {
+    const wait = t("wait", { minutes: minuteWords(way.waitMin, language)[voice] });
+    if (way.kind === "wait") return [t("changeHere"), wait];
     const { distanceM, minutes, isEstimated } = way;
     const parts = [
       distanceM !== undefined && metreWords(distanceM, language, isEstimated),
       minuteWords(minutes, language)[voice],
     ];
     const amount = joinWords(parts, voice === "text" ? "fact" : "phrase", language);
-    return way.waitMin > 0 ? t("walkAndWait", { amount, wait }) : t("walk", { amount });
+    return way.waitMin > 0 ? [t("walk", { amount }), wait] : [t("walk", { amount })];
   }
 
   return (
-    <IconLine icon={way.kind === "walk" ? Footprints : Hourglass} spoken={words("spoken")}>
+    <IconLine
+      icon={way.kind === "walk" ? Footprints : Hourglass}
+      spoken={joinWords(words("spoken"), "sentence", language)}
+    >
       <Text variant="caption" color="secondary">
-        {words("text")}
+        {words("text").join("\n")}
       </Text>
     </IconLine>
   );

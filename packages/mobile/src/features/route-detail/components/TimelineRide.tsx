@@ -1,9 +1,5 @@
 import type { Leg, RouteOption } from "@sorosoro/contract";
 import BusFront from "lucide-react-native/icons/bus-front";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import TrainFront from "lucide-react-native/icons/train-front";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +30,6 @@ interface Props {
 
 export function TimelineRide({ option, ride, isChange }: Props): ReactNode {
   const { t } = useTranslation(["routeDetail", "stopTimetable"]);
-  const [showsStops, setShowsStops] = useState(false);
   const [showsDriver, setShowsDriver] = useState(false);
   const details = useRideDetails(option);
   const { rideId, stopCount = 0, alerts = [] } = ride;
@@ -47,37 +42,26 @@ export function TimelineRide({ option, ride, isChange }: Props): ReactNode {
         <RideAlert key={index} alert={alert} />
       ))}
       <RideNotes ride={ride} connection={isChange ? detail : undefined} />
-      <View style={styles.flow}>
+      <View style={styles.actions}>
         {rideId !== undefined && stopCount > 1 && (
-          <Pill
-            icon={showsStops ? ChevronUp : ChevronDown}
-            label={t("allStops")}
-            aria-expanded={showsStops}
-            onPress={() => setShowsStops(!showsStops)}
+          <RideStops
+            stops={detail?.stops}
+            isLoading={details.isFetching}
+            onRetry={() => void details.refetch()}
           />
         )}
-        {rideId !== undefined && (
-          <Pill
-            icon={CalendarClock}
-            label={t("stopTimetable:title")}
-            onPress={() => showStopTimetable({ ...ride, rideId })}
-          />
-        )}
-        {ride.mode === "bus" && (
-          <Pill
-            icon={MessageSquareText}
-            label={t("driver.open")}
-            onPress={() => setShowsDriver(true)}
-          />
-        )}
+        <View style={styles.flow}>
+          {rideId !== undefined && (
+            <Pill
+              label={t("stopTimetable:title")}
+              onPress={() => showStopTimetable({ ...ride, rideId })}
+            />
+          )}
+          {ride.mode === "bus" && (
+            <Pill label={t("driver.open")} onPress={() => setShowsDriver(true)} />
+          )}
+        </View>
       </View>
-      {showsStops && (
-        <RideStops
-          stops={detail?.stops}
-          isLoading={details.isFetching}
-          onRetry={() => void details.refetch()}
-        />
-      )}
       {showsDriver && <DriverSheet ride={ride} onClose={() => setShowsDriver(false)} />}
     </>
   );
@@ -115,5 +99,7 @@ function RideSummary({ ride }: { ride: Leg }): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { rowGap: SPACE.xs },
+  // Their touch targets already leave space around them.
+  actions: { marginVertical: -SPACE.xs },
   flow: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

@@ -16,7 +16,7 @@ import { fontSizeAt, TEXT_VARIANTS } from "@/theme/typography";
 
 const NODE = 14;
 /** Room for "23:59" in bold, in ems. */
-const TIME_EM = 3.2;
+const TIME_EM = 3.1;
 
 interface Props {
   time: Instant;
@@ -37,7 +37,7 @@ export function TimelineRow({ time, day, name, rail, children }: Props): ReactNo
   const drop = (fontSize * TEXT_VARIANTS.body.leading - NODE) / 2;
 
   return (
-    <View role="listitem" style={styles.row}>
+    <View role="listitem" style={[styles.row, stacked && styles.wide]}>
       {!stacked && (
         <View aria-hidden style={[styles.time, { width: fontSize * TIME_EM }]}>
           <Text weight="bold">{clockTime(time)}</Text>
@@ -80,6 +80,7 @@ export function TimelineRow({ time, day, name, rail, children }: Props): ReactNo
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", gap: SPACE.sm },
+  wide: { marginHorizontal: -SPACE.sm, gap: SPACE.xs },
   time: { alignItems: "flex-end" },
   rail: { width: NODE },
   grow: { flex: 1 },

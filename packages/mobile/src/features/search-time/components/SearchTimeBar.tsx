@@ -1,5 +1,3 @@
-import Clock from "lucide-react-native/icons/clock";
-import Moon from "lucide-react-native/icons/moon";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -32,7 +30,6 @@ export function SearchTimeBar({ time, onChange }: Props): ReactNode {
         />
         <ChoicePill
           isSelected={"at" in time}
-          icon={Clock}
           label={
             "at" in time ? t(`chosen.${time.kind}`, { time: clockTime(time.at) }) : t("choose")
           }
@@ -40,7 +37,6 @@ export function SearchTimeBar({ time, onChange }: Props): ReactNode {
         />
         <ChoicePill
           isSelected={time.kind === "lastBus"}
-          icon={Moon}
           label={t("lastBus")}
           onPress={() => choose(LAST_BUS)}
         />
@@ -53,5 +49,5 @@ export function SearchTimeBar({ time, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  bar: { flexShrink: 1, maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });
