@@ -135,7 +135,13 @@ let scratch: string | undefined;
 export function writeFiles(files: FeedFiles, name = "gtfs.zip"): string {
   if (!scratch) {
     scratch = mkdtempSync(join(tmpdir(), "sorosoro-feeds-"));
-    process.once("exit", () => rmSync(scratch, { recursive: true, force: true }));
+    const remove = () => rmSync(scratch, { recursive: true, force: true });
+    process.once("exit", remove);
+    // This is how vitest ends its workers, and it skips "exit".
+    process.once("SIGTERM", () => {
+      remove();
+      process.kill(process.pid);
+    });
   }
   const path = join(mkdtempSync(join(scratch, "feed-")), name);
   if (name.endsWith(".zip")) {

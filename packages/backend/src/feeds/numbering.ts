@@ -1,12 +1,13 @@
-import { remember } from "../core/remember";
-
 /** Gives each distinct value an index, in the order in which they are met. */
 export class Numbering<Value> {
   readonly values: Value[] = [];
   private readonly indexes = new Map<unknown, number>();
 
   indexOf(value: Value, key: unknown = value): number {
-    return remember(this.indexes, key, () => this.values.push(value) - 1);
+    const index = this.indexes.get(key);
+    if (index !== undefined) return index;
+    this.indexes.set(key, this.values.length);
+    return this.values.push(value) - 1;
   }
 }
 

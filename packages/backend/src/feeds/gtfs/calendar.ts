@@ -65,8 +65,9 @@ export async function readServices(tables: FeedTables): Promise<Records<Service>
     const service = services.get(id);
     if (!service) continue;
     if (implied[index]) service.onHolidays = implied[index];
-    service.added.sort((a, b) => a - b);
-    service.removed.sort((a, b) => a - b);
+    for (const list of ["added", "removed"] as const) {
+      service[list] = [...new Set(service[list])].sort((a, b) => a - b);
+    }
   }
   return services;
 }

@@ -11,10 +11,23 @@ export const DAY_SECONDS = 86_400;
 const LAST_HOUR = 71;
 const LARGEST_INT32 = 2 ** 31 - 1;
 
+function twoDigits(text: string, at: number, max: number): number {
+  const tens = text.charCodeAt(at) - 48;
+  const units = text.charCodeAt(at + 1) - 48;
+  const value = 10 * tens + units;
+  return tens >= 0 && units >= 0 && units <= 9 && value <= max ? value : NaN;
+}
+
 /** Seconds after the service day's midnight. */
 export const TIME: FieldType<number> = {
   expected: "a time such as 08:05:00",
   parse(text) {
+    // A large feed has two million of these, nearly all as 08:05:00.
+    if (text.length === 8 && text[2] === ":" && text[5] === ":") {
+      const minutes = twoDigits(text, 0, LAST_HOUR) * 60 + twoDigits(text, 3, 59);
+      const time = minutes * 60 + twoDigits(text, 6, 59);
+      return Number.isNaN(time) ? undefined : time;
+    }
     // To Excel, 24:20 is 0:20 on the first day of 1900.
     const match = /^(?:1900\/1\/([12]) )?(\d\d?):([0-5]\d)(?::([0-5]\d))?(?: ?([AP])M)?$/i.exec(
       text,
@@ -46,9 +59,8 @@ function numberFrom(min: number, max: number, expected: string): FieldType<numbe
   return {
     expected,
     parse(text) {
-      const value = Number(
-        /^\d{1,3}(,\d{3})+(\.\d+)?$/.test(text) ? text.replaceAll(",", "") : text,
-      );
+      const hasThousands = text.includes(",") && /^\d{1,3}(,\d{3})+(\.\d+)?$/.test(text);
+      const value = Number(hasThousands ? text.replaceAll(",", "") : text);
       return value >= min && value <= max ? value : undefined;
     },
   };

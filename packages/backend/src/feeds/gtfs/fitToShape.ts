@@ -1,13 +1,8 @@
-import {
-  METRES_PER_DEGREE,
-  type Point,
-  RADIANS_PER_DEGREE,
-  straightMetres,
-} from "@sorosoro/contract";
+import { type Point, RADIANS_PER_DEGREE, straightMetres } from "@sorosoro/contract";
 
 /** A shape that passes a pole no closer than this belongs to some other trip. */
 const FARTHEST_POLE_M = 300;
-const MOST_PAIRINGS = 20_000_000;
+const MOST_PAIRINGS = 10_000_000;
 
 interface FittedShape {
   /** The shape from the first pole to the last, with a point added beside each. */
@@ -37,33 +32,39 @@ function pointAlong(from: Point, to: Point, share: number): Point {
  */
 function segmentsOf(shape: Point[], poles: Point[], narrowing: number): number[] {
   const count = shape.length - 1;
-  // The least total so far with the latest pole on a segment or before it, and whether it is on it.
+  // By segment, with the latest pole on it: the least total so far, and how far along that pole is.
   const totals = new Float64Array(count);
-  const isOn = new Uint8Array(poles.length * count);
+  const shares = new Float64Array(count);
+  // By pole and segment: the segment of the pole before.
+  const previous = new Int32Array(poles.length * count);
+  const apart = (a: Point, b: Point): number =>
+    Math.sqrt((a.lat - b.lat) ** 2 + ((a.lon - b.lon) * narrowing) ** 2);
+
   poles.forEach((pole, index) => {
-    let least = Infinity;
+    let leastBefore = Infinity;
+    let bestBefore = 0;
     for (let segment = 0; segment < count; segment++) {
       const from = shape[segment];
       const to = shape[segment + 1];
-      const near = pointAlong(from, to, shareAlong(from, to, pole, narrowing));
-      const north = near.lat - pole.lat;
-      const east = (near.lon - pole.lon) * narrowing;
-      const total = totals[segment] + Math.sqrt(north * north + east * east) * METRES_PER_DEGREE;
-      if (total < least) {
-        least = total;
-        isOn[index * count + segment] = 1;
+      const share = shareAlong(from, to, pole, narrowing);
+      const total = totals[segment];
+      const staying =
+        total + (share < shares[segment] ? (shares[segment] - share) * apart(from, to) : 0);
+      previous[index * count + segment] = staying < leastBefore ? segment : bestBefore;
+      totals[segment] = Math.min(staying, leastBefore) + apart(pole, pointAlong(from, to, share));
+      shares[segment] = share;
+      if (total < leastBefore) {
+        leastBefore = total;
+        bestBefore = segment;
       }
-      totals[segment] = least;
     }
   });
 
-  const segments: number[] = [];
-  let segment = count - 1;
-  for (let index = poles.length - 1; index >= 0; index--) {
-    while (!isOn[index * count + segment]) segment--;
-    segments.push(segment);
+  const segments = [totals.indexOf(totals.reduce((least, total) => Math.min(least, total)))];
+  for (let index = poles.length - 1; index > 0; index--) {
+    segments.unshift(previous[index * count + segments[0]]);
   }
-  return segments.reverse();
+  return segments;
 }
 
 /** Finds where along its shape a trip makes each call. Few feeds give `shape_dist_traveled`. */

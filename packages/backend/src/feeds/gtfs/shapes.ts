@@ -36,6 +36,7 @@ export async function readShapes(tables: FeedTables): Promise<ShapeOf> {
   const pointsOf = (numbers: number[]): Point[] =>
     Array.from({ length: numbers.length / 3 }, (_, point) => 3 * point)
       .sort((a, b) => numbers[a] - numbers[b])
+      .filter((at, index, sorted) => numbers[at] !== numbers[sorted[index - 1]])
       .map((at) => ({ lat: numbers[at + 1], lon: numbers[at + 2] }));
 
   const known = new Map<string, PatternShape | undefined>();

@@ -1,9 +1,8 @@
 import { quote } from "../../core/inputError";
-import { remember } from "../../core/remember";
 import { Call } from "../edition";
 import { Numbering } from "../numbering";
 import type { FeedTables } from "./feedTables";
-import { COUNT, type FieldType, TIME, wholeNumber } from "./fieldValues";
+import { COUNT, TIME, wholeNumber } from "./fieldValues";
 import type { Records } from "./records";
 import type { Row } from "./row";
 import { isPole, type Location, type PoleLocation } from "./stops";
@@ -40,12 +39,6 @@ function readCall(row: Row): number {
   return CALL_BY_PICKUP_TYPE[row.optional("pickup_type", BOARDING_TYPE) ?? 0] | alights;
 }
 
-/** A million rows spell only a few thousand different times. */
-function rememberedTimes(): FieldType<number> {
-  const known = new Map<string, number | undefined>();
-  return { ...TIME, parse: (text) => remember(known, text, () => TIME.parse(text)) };
-}
-
 const FIELDS = 8;
 
 /**
@@ -64,10 +57,12 @@ export async function readStopTimes(
   const poles = new Numbering<PoleLocation>();
   const headsigns = new Numbering<string>();
   const onDemand = new Set<Trip>();
-  const time = rememberedTimes();
+  // A row mostly repeats these from the one before, and comparing is cheaper than looking up.
+  let trip: Trip | undefined;
+  let headsign = headsigns.indexOf("");
 
   const keep = (row: Row): void => {
-    const trip = trips.referredToBy(row, "trip_id");
+    if (trip?.id !== row.text("trip_id")) trip = trips.referredToBy(row, "trip_id");
     if (!trip.route.mode) return;
     if (row.text("start_pickup_drop_off_window")) return void onDemand.add(trip);
     const stop = stops.referredToBy(row, "stop_id");
@@ -78,15 +73,17 @@ export async function readStopTimes(
       rows = new Int32Array(2 * end);
       rows.set(full);
     }
-    const arrival = row.optional("arrival_time", time);
-    const departure = row.optional("departure_time", time);
+    const arrival = row.optional("arrival_time", TIME);
+    const departure = row.optional("departure_time", TIME);
+    const sign = row.text("stop_headsign");
+    if (sign !== headsigns.values[headsign]) headsign = headsigns.indexOf(sign);
     rows[end] = row.line;
     rows[end + 1] = row.required("stop_sequence", COUNT);
     rows[end + 2] = poles.indexOf(stop);
     rows[end + 3] = arrival ?? departure ?? BLANK;
     rows[end + 4] = departure ?? arrival ?? BLANK;
     rows[end + 5] = readCall(row);
-    rows[end + 6] = headsigns.indexOf(row.text("stop_headsign"));
+    rows[end + 6] = headsign;
     rows[end + 7] = lastRows.get(trip) ?? -1;
     lastRows.set(trip, end);
     end += FIELDS;

@@ -76,10 +76,19 @@ export class TripGroups {
 
   private keyOf(trip: Trip, stopTimes: StopTime[]): string {
     const { parts } = this;
-    const key = [parts.indexOf(trip.route), parts.indexOf(trip.shapeId), trip.direction ?? -1];
+    const key = new Int32Array(4 * stopTimes.length + 3);
+    let at = 0;
+    let lastSign: string | undefined;
+    let signNumber = 0;
     for (const { stop, sequence, call, headsign } of stopTimes) {
-      key.push(parts.indexOf(stop), sequence, call, parts.indexOf(headsign || trip.headsign));
+      if (headsign !== lastSign) signNumber = parts.indexOf(headsign || trip.headsign);
+      lastSign = headsign;
+      key[at++] = parts.indexOf(stop);
+      key[at++] = sequence;
+      key[at++] = call;
+      key[at++] = signNumber;
     }
-    return contentKey(new Int32Array(key));
+    key.set([parts.indexOf(trip.route), parts.indexOf(trip.shapeId), trip.direction ?? -1], at);
+    return contentKey(key);
   }
 }
