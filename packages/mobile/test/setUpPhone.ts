@@ -16,6 +16,10 @@ jest.dontMock("@shopify/flash-list");
 jest.dontMock("react-native-reanimated");
 
 NativeModules.NotifeeApiModule = notifyKit;
+// On Android the date picker looks for its dialogs as soon as it is imported.
+for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  NativeModules[`RNC${dialog}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 Object.assign(globalThis.expo.modules, { TripActivity: tripActivity });
 
 beforeEach(async () => {
