@@ -32,6 +32,6 @@ export function correctClock(serverTime: Instant, sent: Instant, received: Insta
   const most = serverTime + STAMP_PRECISION_MS - sent;
   const held = clockStore.getState().offsetMs;
   const offsetMs =
-    [0, held].find((offset) => offset >= least && offset <= most) ?? Math.round((least + most) / 2);
+    [held, 0].find((offset) => offset >= least && offset <= most) ?? Math.round((least + most) / 2);
   if (offsetMs !== held) clockStore.setState({ offsetMs });
 }

@@ -6,7 +6,6 @@ import TrainFront from "lucide-react-native/icons/train-front";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row/ListRow";
-import { Text } from "@/components/ui/text/Text";
 import { useLanguage } from "@/i18n/i18n";
 import { type ShownName, shownName } from "@/lib/shownName";
 
@@ -25,27 +24,24 @@ export function PlaceRow({ place, label, ...row }: Props): ReactNode {
   const word = (text: string): ShownName => ({ text, spoken: text });
 
   const name = shownName(place.names, language, place.name);
-  const facts = [
-    label !== undefined && label !== name.text && name,
+  const particulars = [
     word(t(`place.${place.kind}`)),
     ...(place.operators ?? []).map((operator) => shownName(operator, language)),
     place.municipality && shownName(place.municipality, language),
     place.approximate && word(t("place.approximate")),
   ].filter((fact) => typeof fact === "object");
+  const [title, ...facts] =
+    label === undefined || label === name.text
+      ? [name, ...particulars]
+      : [word(label), name, particulars[0]];
 
   return (
     <ListRow
       icon={ICONS[place.kind]}
-      title={
-        label ?? (
-          <>
-            {name.text}
-            {name.japanese && <Text variant="caption" weight="medium">{` ${name.japanese}`}</Text>}
-          </>
-        )
-      }
-      detail={facts.map(({ text }) => text).join(" · ")}
-      aria-label={[label ?? name.spoken, ...facts.map(({ spoken }) => spoken)].join(", ")}
+      title={title.text}
+      aside={title.japanese}
+      detail={facts.map(({ text }) => text).join("\u00a0· ")}
+      aria-label={[title, ...facts].map(({ spoken }) => spoken).join(", ")}
       {...row}
     />
   );

@@ -13,6 +13,8 @@ export interface ListRowProps extends Omit<TouchableProps, "children" | "style">
   /** Small, above the title. */
   eyebrow?: string;
   title: ReactNode;
+  /** Small, after the title. It moves whole to the next line when it doesn't fit. */
+  aside?: string;
   /** Small, under the title. */
   detail?: ReactNode;
   /** Shows where a tap leads: a chevron, or an arrow out of the app. */
@@ -25,6 +27,7 @@ export function ListRow({
   icon,
   eyebrow,
   title,
+  aside,
   detail,
   hint,
   actions,
@@ -46,9 +49,12 @@ export function ListRow({
               {eyebrow}
             </Text>
           )}
-          <Text weight="bold" color={props.disabled ? "secondary" : "text"}>
-            {title}
-          </Text>
+          <View style={styles.titles}>
+            <Text weight="bold" color={props.disabled ? "secondary" : "text"}>
+              {title}
+            </Text>
+            {aside !== undefined && <Text variant="caption">{aside}</Text>}
+          </View>
           {detail !== undefined && (
             <Text variant="caption" color="secondary">
               {detail}
@@ -57,14 +63,19 @@ export function ListRow({
         </View>
         {hint && !stacked && <Icon icon={hint} color="secondary" />}
       </Touchable>
-      {actions && <View style={[styles.beside, stacked && styles.under]}>{actions}</View>}
+      {actions && (
+        <View style={[styles.beside, stacked ? styles.under : styles.after]}>{actions}</View>
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   beside: { flexDirection: "row", alignItems: "center" },
-  under: { flexWrap: "wrap", paddingBottom: SPACE.sm },
+  // Lines the last icon up with the card's edge, which its padding would keep it from.
+  after: { marginRight: -SPACE.md },
+  titles: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
+  under: { justifyContent: "flex-end", marginTop: -SPACE.md },
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: 10 },
   grow: { flex: 1 },
   tile: { padding: 9, borderRadius: RADIUS.tile, backgroundColor: colors.tint },

@@ -26,11 +26,14 @@ export function TextField({
   trailing,
   error,
   placeholder,
+  defaultValue,
   ...props
 }: Props): ReactNode {
   const { colors, stacked, textScale } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  // React Native writes a changed default into the field, as it does a controlled value.
+  const [firstText] = useState(defaultValue);
   useAnnouncement(error);
   return (
     <View style={styles.whole}>
@@ -43,6 +46,7 @@ export function TextField({
         {icon && !stacked && <Icon icon={icon} size={18} />}
         <TextInput
           aria-label={label}
+          defaultValue={firstText}
           // A placeholder can't wrap, so at large text it would be cut.
           placeholder={stacked ? undefined : placeholder}
           placeholderTextColor={colors.secondary}
@@ -52,7 +56,7 @@ export function TextField({
           onBlur={() => setFocused(false)}
           style={[styles.input, { fontSize: fontSizeAt("subheading", textScale) }]}
         />
-        {trailing}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {error !== undefined && (
         <Text variant="caption" weight="medium" color="danger" role="alert">
@@ -69,13 +73,13 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,
-    paddingLeft: 14,
-    paddingRight: SPACE.xs,
+    paddingHorizontal: 14,
     borderWidth: 2,
     borderColor: colors.outline,
     borderRadius: RADIUS.field,
     backgroundColor: colors.card,
   },
+  trailing: { marginRight: -SPACE.md },
   focused: { borderColor: colors.primary },
   wrong: { borderColor: colors.danger },
   input: {

@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/card/Card";
 import { Notice } from "@/components/ui/notice/Notice";
 import { Screen } from "@/components/ui/screen/Screen";
 import { Text } from "@/components/ui/text/Text";
+import { OnThisPhone } from "@/features/settings/components/OnThisPhone";
 import { SPACE } from "@/theme/tokens";
 
 const TOPICS = ["location", "searches", "trip", "phone", "maps"] as const;
@@ -23,6 +24,7 @@ export function PrivacyView(): ReactNode {
           <Text color="secondary">{t(`privacy.${topic}.body`)}</Text>
         </Card>
       ))}
+      <OnThisPhone />
     </Screen>
   );
 }

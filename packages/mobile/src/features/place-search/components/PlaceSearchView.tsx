@@ -17,6 +17,7 @@ import { useOnline } from "@/hooks/useOnline";
 import type { Endpoint } from "@/lib/endpoint";
 import { rememberSearch } from "@/store/historyStore";
 import { setEndpoint, useSearch } from "@/store/searchStore";
+import { useTheme } from "@/theme/ThemeProvider";
 import { queryState } from "../lib/placeQuery";
 import { FoundPlaces } from "./FoundPlaces";
 import { Suggestions } from "./Suggestions";
@@ -29,6 +30,7 @@ export function PlaceSearchView(): ReactNode {
   const params = useLocalSearchParams<{ end?: string; next?: string }>();
   const end = params.end === "origin" ? "origin" : "destination";
   const online = useOnline();
+  const { stacked } = useTheme();
 
   const field = useRef<TextInput>(null);
   const [text, setText] = useState("");
@@ -55,11 +57,14 @@ export function PlaceSearchView(): ReactNode {
 
   return (
     <Screen
-      eyebrow={t(`${end}.eyebrow`)}
-      title={t(`${end}.title`)}
+      // At large text one line of heading is all that fits above the field and the keyboard.
+      eyebrow={stacked ? undefined : t(`${end}.name`)}
+      title={t(stacked ? `${end}.name` : `${end}.question`)}
       pinned={
         <TextField
           ref={field}
+          // Turning the phone can move the field into the scroller, which mounts it afresh.
+          defaultValue={text}
           autoFocus
           role="searchbox"
           icon={Search}

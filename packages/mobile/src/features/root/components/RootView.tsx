@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigatorTheme } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import * as SystemUI from "expo-system-ui";
@@ -13,7 +13,7 @@ import { FailedSaveNote } from "./FailedSaveNote";
 void SplashScreen.preventAutoHideAsync();
 
 export function RootView(): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const reducedMotion = useReducedMotion();
   const ready = useStartUp();
 
@@ -26,14 +26,16 @@ export function RootView(): ReactNode {
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{
-          // The navigator's own header doesn't grow with the text size; `Screen` draws one that does.
-          headerShown: false,
-          animation: reducedMotion ? "fade" : "default",
-          contentStyle: { backgroundColor: colors.ground },
-        }}
-      />
+      <NavigatorTheme value={scheme === "dark" ? DarkTheme : DefaultTheme}>
+        <Stack
+          screenOptions={{
+            // The navigator's own header doesn't grow with the text size; `Screen` draws one that does.
+            headerShown: false,
+            animation: reducedMotion ? "fade" : "default",
+            contentStyle: { backgroundColor: colors.ground },
+          }}
+        />
+      </NavigatorTheme>
       <FailedSaveNote />
       <TripKeeper />
     </GestureHandlerRootView>

@@ -65,8 +65,8 @@ export function LabelSheet({ place, onClose }: Props): ReactNode {
         onSubmitEditing={submit}
       />
       <View style={styles.under}>
-        <Text variant="caption" color="secondary">
-          {name.text} {name.japanese}
+        <Text variant="caption" color="secondary" aria-label={name.spoken}>
+          {name.text}
         </Text>
         <Text variant="caption" color={problem === "tooLong" ? "danger" : "secondary"}>
           {labelLength(text)}/{MAX_LABEL_LENGTH}

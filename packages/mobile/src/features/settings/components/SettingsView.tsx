@@ -2,16 +2,13 @@ import { WALK_SPEEDS_MPM } from "@sorosoro/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/card/Card";
-import { ListCard } from "@/components/ui/card/ListCard";
 import { Choice } from "@/components/ui/choice/Choice";
 import { Screen } from "@/components/ui/screen/Screen";
-import { Section } from "@/components/ui/section/Section";
 import { SetOffAlertSetting } from "@/features/trip/components/SetOffAlertSetting";
 import { changeSettings, useSettings } from "@/store/settingsStore";
 import { About } from "./About";
-import { ClearHistoryRow } from "./ClearHistoryRow";
-import { LocationRow } from "./LocationRow";
 import { MarginSetting } from "./MarginSetting";
+import { OnThisPhone } from "./OnThisPhone";
 import { SettingCard } from "./SettingCard";
 
 const PACES = ["slow", "normal", "fast"] as const;
@@ -60,12 +57,7 @@ export function SettingsView(): ReactNode {
           onChange={(language) => changeSettings({ language })}
         />
       </SettingCard>
-      <Section title={t("device")}>
-        <ListCard>
-          <LocationRow />
-          <ClearHistoryRow />
-        </ListCard>
-      </Section>
+      <OnThisPhone />
       <About />
     </Screen>
   );

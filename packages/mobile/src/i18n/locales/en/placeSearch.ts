@@ -1,6 +1,6 @@
 export const placeSearch = {
-  origin: { eyebrow: "Starting point", title: "Where from?" },
-  destination: { eyebrow: "Destination", title: "Where to?" },
+  origin: { name: "Starting point", question: "Where from?" },
+  destination: { name: "Destination", question: "Where to?" },
   field: "Station, bus stop or address",
   clear: "Clear",
   hint: "Type in English, romaji or Japanese, or paste an address.",

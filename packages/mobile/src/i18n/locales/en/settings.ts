@@ -19,7 +19,7 @@ export const settings = {
   device: "On this phone",
   location: {
     title: "Location permission",
-    unasked: "Not asked yet",
+    unasked: "Asks when needed",
     precise: "Allowed while using the app",
     approximate: "Approximate location only",
     denied: "Not allowed",
@@ -37,7 +37,7 @@ export const settings = {
   about: {
     title: "About",
     sources: "About data sources",
-    sourcesDetail: "Who publishes the timetables",
+    sourcesDetail: "Publishers and licences",
     version: "Sorosoro {{version}}",
   },
 } as const;

@@ -1,6 +1,6 @@
 export const placeSearch = {
-  origin: { eyebrow: "出発地", title: "どこから？" },
-  destination: { eyebrow: "目的地", title: "どこまで？" },
+  origin: { name: "出発地", question: "どこから？" },
+  destination: { name: "目的地", question: "どこまで？" },
   field: "駅・バス停・住所",
   clear: "入力を消去",
   hint: "漢字・かな・ローマ字で検索できます。住所の貼り付けもできます。",

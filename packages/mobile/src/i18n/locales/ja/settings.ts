@@ -19,7 +19,7 @@ export const settings = {
   device: "この端末",
   location: {
     title: "位置情報の許可",
-    unasked: "未設定",
+    unasked: "使うときに確認",
     precise: "アプリの使用中のみ許可",
     approximate: "おおよその位置のみ許可",
     denied: "許可されていません",

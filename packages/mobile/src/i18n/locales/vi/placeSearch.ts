@@ -1,6 +1,6 @@
 export const placeSearch = {
-  origin: { eyebrow: "Điểm đi", title: "Đi từ đâu?" },
-  destination: { eyebrow: "Điểm đến", title: "Đi đến đâu?" },
+  origin: { name: "Điểm đi", question: "Đi từ đâu?" },
+  destination: { name: "Điểm đến", question: "Đi đến đâu?" },
   field: "Ga, trạm xe buýt, địa chỉ",
   clear: "Xóa nội dung",
   hint: "Nhập bằng chữ La-tinh hoặc tiếng Nhật, hay dán địa chỉ vào đây.",

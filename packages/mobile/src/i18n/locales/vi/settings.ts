@@ -19,7 +19,7 @@ export const settings = {
   device: "Trên máy này",
   location: {
     title: "Quyền truy cập vị trí",
-    unasked: "Chưa hỏi",
+    unasked: "Sẽ hỏi khi cần",
     precise: "Cho phép khi dùng ứng dụng",
     approximate: "Chỉ vị trí ước chừng",
     denied: "Không cho phép",
