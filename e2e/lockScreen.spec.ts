@@ -104,15 +104,11 @@ for (const system of ["ios", "android"] as const) {
     }) => {
       await app.open({ controls: { ...controls, lockScreenAccess: "refused" } });
       await track(app);
-      await expect(app.text(/keep this off the Lock Screen/)).toBeVisible();
-      await expect(app.text(/there will be no set-off alert/)).toBeVisible();
+      await expect(app.text(/block the Lock Screen countdown and the set-off alert/)).toBeVisible();
       await waitUntil(app, "8:03:01");
       await expect(banner(app)).toContainText("Set off in 5 min");
 
-      await app
-        .text(/^Settings$/)
-        .first()
-        .click();
+      await app.text(/^Settings$/).click();
       await returnToApp(app);
       await expect(app.text(/Lock Screen|set-off alert/)).toHaveCount(0);
       expect(await lockScreen(app, "8:09")).toHaveLength(1);

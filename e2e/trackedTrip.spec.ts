@@ -17,7 +17,7 @@ test("offline and after a restart, the banner runs to arrival and the whole trip
     ["8:09", "Time to set off. Leave by 8:12. 都01 at 8:17"],
     ["8:12:01", "Leave now. Bus in 4 minutes. 都01 at 8:17"],
     ["8:17", "Departed. 都01 at 8:17. Arrive 8:44"],
-    ["8:27", "Arrive 8:44. Oedo Line at 8:31. Board at Roppongi"],
+    ["8:27", "Oedo Line at 8:31. Board at Roppongi. Arrive 8:44"],
   ]) {
     await waitUntil(app, time);
     await expect(banner(app)).toHaveAccessibleName(spoken);

@@ -24,6 +24,13 @@ export const useSystem = storedState<HeldBySystem>({
   initial: { activities: [], notifications: [], calls: [] },
 });
 
+// Another system is another phone, with nothing on it yet.
+useControls.subscribe((controls, before) => {
+  if (before.lockScreen !== "none" && controls.lockScreen !== before.lockScreen) {
+    useSystem.setState({ activities: [], notifications: [] });
+  }
+});
+
 function isAllowed(): boolean {
   return useControls.getState().lockScreenAccess !== "refused";
 }

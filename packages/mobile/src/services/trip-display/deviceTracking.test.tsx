@@ -103,29 +103,27 @@ if (isIos) {
         importance: AndroidImportance.DEFAULT,
         vibration: false,
       });
-      expect(notifyKit.displayNotification.mock.calls).toMatchObject([
-        [
-          {
-            id: "tracked-trip",
-            title: "Set off 8:09 · Leave by 8:12",
-            subtitle: "Bus leaves in",
-            body: "Bus scheduled 8:17 · 都01 · A&amp;B &lt;East&gt;",
-            android: {
-              channelId: "tracked-trip",
-              smallIcon: "notification_icon",
-              pressAction: { id: "default", launchActivity: "default" },
-              style: { type: AndroidStyle.BIGTEXT, text: "In sentences." },
-              visibility: AndroidVisibility.PUBLIC,
-              asForegroundService: false,
-              ongoing: true,
-              autoCancel: false,
-              timeoutAfter: 18 * 60_000,
-              timestamp: at("8:17"),
-              showChronometer: true,
-              chronometerDirection: "down",
-            },
+      expect(notifyKit.displayNotification.mock.calls.flat()).toMatchObject([
+        {
+          id: "tracked-trip",
+          title: "Set off 8:09 · Leave by 8:12",
+          subtitle: "Bus leaves in",
+          body: "Bus scheduled 8:17 · 都01 · A&amp;B &lt;East&gt;",
+          android: {
+            channelId: "tracked-trip",
+            smallIcon: "notification_icon",
+            pressAction: { id: "default", launchActivity: "default" },
+            style: { type: AndroidStyle.BIGTEXT, text: "In sentences." },
+            visibility: AndroidVisibility.PUBLIC,
+            asForegroundService: false,
+            ongoing: true,
+            autoCancel: false,
+            timeoutAfter: 18 * 60_000,
+            timestamp: at("8:17"),
+            showChronometer: true,
+            chronometerDirection: "down",
           },
-        ],
+        },
       ]);
     });
 
@@ -135,8 +133,8 @@ if (isIos) {
         notice: "都01 is cancelled",
         countdown: undefined,
       });
-      expect(notifyKit.displayNotification.mock.calls).toMatchObject([
-        [{ id: "tracked-trip", title: "都01 is cancelled", android: { showChronometer: false } }],
+      expect(notifyKit.displayNotification.mock.calls.flat()).toMatchObject([
+        { id: "tracked-trip", title: "都01 is cancelled", android: { showChronometer: false } },
       ]);
     });
 
@@ -146,8 +144,8 @@ if (isIos) {
     ])("still goes in time when the prompt is answered at %s", async (time, timeoutAfter) => {
       answerPrompt(AuthorizationStatus.AUTHORIZED, time);
       await deviceTracking().tripDisplay.start(CARD);
-      expect(notifyKit.displayNotification.mock.calls).toMatchObject([
-        [{ android: { timeoutAfter } }],
+      expect(notifyKit.displayNotification.mock.calls.flat()).toMatchObject([
+        { android: { timeoutAfter } },
       ]);
     });
 
@@ -172,18 +170,16 @@ describe("the set-off alert", () => {
     const platformPart = isIos
       ? { body: "A&B", ios: { sound: "default", interruptionLevel: "timeSensitive" } }
       : { body: "A&amp;B", android: { channelId: "set-off", ongoing: false } };
-    expect(notifyKit.createTriggerNotification.mock.calls).toMatchObject([
-      [
-        { id: "set-off", title: "Set off at 8:09", ...platformPart },
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: at("8:09"),
-          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-        },
-      ],
+    expect(notifyKit.createTriggerNotification.mock.calls.flat()).toMatchObject([
+      { id: "set-off", title: "Set off at 8:09", ...platformPart },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: at("8:09"),
+        alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+      },
     ]);
-    expect(notifyKit.createChannel.mock.calls).toMatchObject(
-      isIos ? [] : [[{ id: "set-off", importance: AndroidImportance.HIGH, sound: "default" }]],
+    expect(notifyKit.createChannel.mock.calls.flat()).toMatchObject(
+      isIos ? [] : [{ id: "set-off", importance: AndroidImportance.HIGH, sound: "default" }],
     );
 
     await setOffAlert.withdraw();

@@ -64,9 +64,13 @@ export function HeadlineCard({ trip, onOpen }: Props): ReactNode {
         <Text variant="heading" color={ink}>
           {title}
         </Text>
-        <Text variant="caption" weight="medium" color={ink}>
-          {joinWords(details, "fact", trip.language)}
-        </Text>
+        <View style={styles.details}>
+          {details.map((detail, index) => (
+            <Text key={index} variant="caption" weight="medium" color={ink}>
+              {detail}
+            </Text>
+          ))}
+        </View>
         {trouble && (
           <View style={styles.trouble}>
             <Badge
@@ -85,5 +89,6 @@ export function HeadlineCard({ trip, onOpen }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   words: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md },
   trouble: { alignItems: "flex-start", marginTop: SPACE.sm },
 });

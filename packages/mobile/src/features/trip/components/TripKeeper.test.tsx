@@ -67,7 +67,7 @@ test("“Leave now” is announced once, and the ticking is not", async () => {
 test("a refusal is said, with a way to the system's settings", async () => {
   Object.assign(systemSettings, { liveActivities: false, channelBlocked: true });
   await renderApp({ now: at("8:10") });
-  expect(screen.getByText(/keep this off the Lock Screen/)).toBeTruthy();
+  expect(screen.getByText(/block the Lock Screen countdown/)).toBeTruthy();
   fireEvent.press(screen.getByText("Settings"));
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from "@sorosoro/contract";
 import { router } from "expo-router";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import MapIcon from "lucide-react-native/icons/map";
@@ -16,8 +15,6 @@ import { joinWords } from "@/features/results/lib/legWords";
 import { ContinueButton } from "@/features/route-detail/components/ContinueButton";
 import { Timeline } from "@/features/route-detail/components/Timeline";
 import { LEAVE_NOW } from "@/features/search-time/lib/searchTime";
-import { useNow } from "@/hooks/useNow";
-import { dayAndTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import { isCurrentLocation } from "@/lib/endpoint";
 import { now } from "@/store/clockStore";
@@ -47,7 +44,7 @@ function TripDetail({ trip, isTracked }: { trip: TrackedTrip; isTracked: boolean
   const title = useDestinationName({ origin, destination, onward, time: LEAVE_NOW });
   const map = useTripMap(trip);
   const summary = [
-    t("arrive", { time: dayAndTime(option.arrive, useNow(MINUTE_MS), language) }),
+    t("title"),
     option.fareYen !== undefined && t("leg:fare", { yen: option.fareYen }),
   ];
 

@@ -40,7 +40,7 @@ function tripCard(trip: ActiveTrip, isCatchable: boolean): TripCard {
     spoken: inFull("spoken"),
     countdown: isCatchable ? cardCountdown(trip) : undefined,
     removeAt: deviceTime(trip.departs + DEPARTED_DISPLAY_MS),
-    channelName: t("card.channel"),
+    channelName: t("title"),
   };
 }
 

@@ -6,15 +6,15 @@ import { tripHeadline, tripPhase } from "./tripHeadline";
 
 test.each([
   ["7:00", "wait", "Set off at 8:09", "Leave by 8:12", "都01 at 8:17"],
-  ["8:03:01", "wait", "Set off in 5 min", "Leave by 8:12", "都01 at 8:17"],
+  ["8:03:01", "wait", "Set off in 5\u00a0min", "Leave by 8:12", "都01 at 8:17"],
   ["8:08:01", "wait", "Set off in under a minute", "Leave by 8:12", "都01 at 8:17"],
   ["8:09", "setOff", "Time to set off", "Leave by 8:12", "都01 at 8:17"],
-  ["8:12:01", "leaveNow", "Leave now", "Bus in 4 min", "都01 at 8:17"],
+  ["8:12:01", "leaveNow", "Leave now", "Bus in 4\u00a0min", "都01 at 8:17"],
   ["8:17", "departed", "Departed", "都01 at 8:17", "Arrive 8:44"],
-  ["8:18", "underWay", "Arrive 8:44", "Get off at Roppongi Sta., 8:26"],
-  ["8:26", "underWay", "Arrive 8:44", "Oedo Line at 8:31", "Board at Roppongi"],
-  ["8:31", "underWay", "Arrive 8:44", "Get off at Tsukijishijo, 8:41"],
-  ["8:41", "underWay", "Arrive 8:44", "Walk the rest of the way"],
+  ["8:18", "underWay", "Get off at Roppongi Sta.", "Due there 8:26", "Arrive 8:44"],
+  ["8:26", "underWay", "Oedo Line at 8:31", "Board at Roppongi", "Arrive 8:44"],
+  ["8:31", "underWay", "Get off at Tsukijishijo", "Due there 8:41", "Arrive 8:44"],
+  ["8:41", "underWay", "Walk the rest of the way", "Arrive 8:44"],
 ])("at %s it is %s: %s", (time, phase, title, ...details) => {
   expect(tripPhase(tripAt(at(time)))).toBe(phase);
   expect(tripHeadline(tripAt(at(time)))).toEqual({ title, details });
@@ -27,6 +27,11 @@ test("the night before, it says tomorrow", () => {
 test("a late bus shows its expected time, with the same leave-by", () => {
   const { details } = tripHeadline(tripAt(at("8:00"), { rides: [running(BUS, 1)] }));
   expect(details).toEqual(["Leave by 8:12", "都01 expected 8:18"]);
+});
+
+test("past leave-by, a delay is not offered as time in hand", () => {
+  const { details } = tripHeadline(tripAt(at("8:13"), { rides: [running(BUS, 4)] }));
+  expect(details).toEqual(["都01 expected 8:21", "It may come sooner"]);
 });
 
 test.each(["8:00", "8:12", "8:17", "8:30"])("a cancelled bus is still cancelled at %s", (time) => {
@@ -45,7 +50,7 @@ test("on the way, it promises no arrival by a train that is cancelled", () => {
 
 test("is spoken with whole words, and in Japanese by the reading", () => {
   expect(tripHeadline(tripAt(at("8:08")), "spoken").title).toBe("Set off in 1 minute");
-  expect(tripHeadline(tripAt(at("8:20"), { language: "ja" }), "spoken").details).toEqual([
-    "8:26 ろっぽんぎえきまえで下車",
-  ]);
+  expect(tripHeadline(tripAt(at("8:20"), { language: "ja" }), "spoken").title).toBe(
+    "ろっぽんぎえきまえで下車",
+  );
 });

@@ -1,6 +1,6 @@
 import { type Instant, type Leg, MINUTE_MS, slackMinutes } from "@sorosoro/contract";
 import { minuteWords } from "@/features/results/lib/legWords";
-import { ridesOf } from "@/features/results/lib/rides";
+import { minutesLate, ridesOf } from "@/features/results/lib/rides";
 import { clockTime, dayAndTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
 import type { ActiveTrip } from "./activeTrip";
@@ -47,12 +47,15 @@ export function tripHeadline(trip: ActiveTrip, script: Script = "text"): Headlin
     case "leaveNow":
       return {
         title: t("leaveNow"),
-        details: [t("busIn", { duration: timeUntil(trip, trip.departs, script) }), bus],
+        details:
+          (minutesLate(trip.bus) ?? 0) > 0
+            ? [bus, t("mayCatchUp")]
+            : [t("busIn", { duration: timeUntil(trip, trip.busDepart, script) }), bus],
       };
     case "departed":
       return { title: t("departed"), details: [bus, arrive] };
     case "ended":
-      return { title: arrive, details: nextStep(trip, script) };
+      return nextStep(trip, script, arrive);
   }
 }
 
@@ -65,14 +68,17 @@ function setOffWords(trip: ActiveTrip, script: Script): string {
     : t("setOffAt", { time: dayAndTime(setOff, now, language) });
 }
 
-function nextStep(trip: ActiveTrip, script: Script): string[] {
+function nextStep(trip: ActiveTrip, script: Script, arrive: string): Headline {
   const t = i18n.getFixedT(trip.language, "trip");
-  const ride = ridesOf(trip.option).find(({ arrive }) => trip.now < Date.parse(arrive));
-  if (!ride) return [t(trip.isOver ? "over" : "walkOn")];
+  const ride = ridesOf(trip.option).find((leg) => trip.now < Date.parse(leg.arrive));
+  if (!ride) return { title: t(trip.isOver ? "over" : "walkOn"), details: [arrive] };
+
   const { stop, to } = rideNames(ride, trip.language, script);
-  return trip.now < Date.parse(ride.live?.depart ?? ride.depart)
-    ? [departureWords(trip, ride, script), t("boardAt", { stop })]
-    : [t("getOff", { stop: to, time: clockTime(ride.arrive) })];
+  if (trip.now < Date.parse(ride.live?.depart ?? ride.depart)) {
+    return { title: departureWords(trip, ride, script), details: [t("boardAt", { stop }), arrive] };
+  }
+  const due = t("dueAt", { time: clockTime(ride.arrive) });
+  return { title: t("getOff", { stop: to }), details: [due, arrive] };
 }
 
 function departureWords({ language }: ActiveTrip, ride: Leg, script: Script): string {

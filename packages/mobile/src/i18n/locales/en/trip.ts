@@ -1,4 +1,5 @@
 export const trip = {
+  title: "Tracked trip",
   track: "Track on Lock Screen",
   replaces: "This replaces the trip you’re tracking now.",
   stop: "Stop tracking",
@@ -19,7 +20,9 @@ export const trip = {
   rideAt: "{{line}} at {{time}}",
   rideExpected: "{{line}} expected {{time}}",
   boardAt: "Board at {{stop}}",
-  getOff: "Get off at {{stop}}, {{time}}",
+  getOff: "Get off at {{stop}}",
+  dueAt: "Due there {{time}}",
+  mayCatchUp: "It may come sooner",
   walkOn: "Walk the rest of the way",
   over: "Tracking has ended",
   staleLive: "Live times are as of {{time}}, and may have changed.",
@@ -44,7 +47,8 @@ export const trip = {
   },
 
   display: {
-    refused: "Your settings keep this off the Lock Screen. The countdown goes on here.",
+    refused: "Your settings block the Lock Screen countdown.",
+    refusedWithAlert: "Your settings block the Lock Screen countdown and the set-off alert.",
     tooEarly:
       "It’s too early for the Lock Screen. Open Sorosoro after {{time}} and it will appear there.",
     noLockScreen: "There’s no Lock Screen here, so the countdown stays in the app.",
@@ -52,7 +56,6 @@ export const trip = {
   },
 
   card: {
-    channel: "Tracked trip",
     setOff: "Set off {{time}}",
     japanTime: "{{time}} JST",
     leaveBy: "Leave by",
@@ -67,7 +70,7 @@ export const trip = {
     setting: "Set-off alert",
     settingDetail: "One notification when it’s time to set off for a tracked bus.",
     body: "Leave by {{time}} at the latest",
-    refused: "Notifications are off, so there will be no set-off alert.",
+    refused: "Your settings block the set-off alert.",
     failed: "The set-off alert couldn’t be set.",
     mayBeLate: "The set-off alert may come late. Allow “Alarms & reminders” to get it on time.",
   },

@@ -1,4 +1,5 @@
 export const trip = {
+  title: "案内中のルート",
   track: "ロック画面に表示",
   replaces: "案内中のルートと置き換わります。",
   stop: "案内を終了",
@@ -12,14 +13,16 @@ export const trip = {
   setOffNow: "そろそろ出発",
   leaveNow: "今すぐ出発",
   departed: "発車済み",
-  arrive: "{{time}}到着予定",
+  arrive: "目的地 {{time}}着",
   underAMinute: "1分未満",
   leaveBy: "出発期限 {{time}}",
   busIn: "発車まで{{duration}}",
   rideAt: "{{line}} {{time}}発",
   rideExpected: "{{line}} {{time}}発の見込み",
   boardAt: "{{stop}}から乗車",
-  getOff: "{{time}} {{stop}}で下車",
+  getOff: "{{stop}}で下車",
+  dueAt: "{{time}}着",
+  mayCatchUp: "早まることがあります",
   walkOn: "目的地まで徒歩",
   over: "案内を終了しました",
   staleLive: "運行情報は{{time}}時点のものです。その後変わっている可能性があります。",
@@ -44,14 +47,14 @@ export const trip = {
   },
 
   display: {
-    refused: "端末の設定によりロック画面に表示できません。カウントダウンはアプリ内で続きます。",
+    refused: "端末の設定により、ロック画面に表示できません。",
+    refusedWithAlert: "端末の設定により、ロック画面の表示と出発のお知らせを使えません。",
     tooEarly: "ロック画面にはまだ表示できません。{{time}}以降にアプリを開くと表示されます。",
     noLockScreen: "ここではロック画面を使えないため、カウントダウンはアプリ内に表示します。",
     failed: "ロック画面に表示できませんでした。カウントダウンはアプリ内で続きます。",
   },
 
   card: {
-    channel: "案内中のルート",
     setOff: "{{time}}に出発",
     japanTime: "日本時間{{time}}",
     leaveBy: "出発期限",

@@ -1,4 +1,5 @@
 export const trip = {
+  title: "Chuyến đang theo dõi",
   track: "Theo dõi trên màn hình khóa",
   replaces: "Chuyến này sẽ thay cho chuyến bạn đang theo dõi.",
   stop: "Dừng theo dõi",
@@ -19,7 +20,9 @@ export const trip = {
   rideAt: "{{line}} lúc {{time}}",
   rideExpected: "{{line}} dự kiến {{time}}",
   boardAt: "Lên tại {{stop}}",
-  getOff: "Xuống tại {{stop}} lúc {{time}}",
+  getOff: "Xuống tại {{stop}}",
+  dueAt: "Tới đó lúc {{time}}",
+  mayCatchUp: "Xe có thể đến sớm hơn",
   walkOn: "Đi bộ đoạn còn lại",
   over: "Đã kết thúc theo dõi",
   staleLive: "Giờ thực tế được cập nhật lúc {{time}} và có thể đã thay đổi.",
@@ -44,14 +47,14 @@ export const trip = {
   },
 
   display: {
-    refused: "Cài đặt của máy không cho hiện trên màn hình khóa. Đếm ngược vẫn chạy tại đây.",
+    refused: "Máy đang chặn đếm ngược trên màn hình khóa.",
+    refusedWithAlert: "Máy đang chặn đếm ngược trên màn hình khóa và lời nhắc xuất phát.",
     tooEarly: "Còn quá sớm để hiện trên màn hình khóa. Hãy mở lại Sorosoro sau {{time}}.",
     noLockScreen: "Ở đây không có màn hình khóa, nên đếm ngược chỉ hiện trong ứng dụng.",
     failed: "Không hiện được trên màn hình khóa. Đếm ngược vẫn chạy tại đây.",
   },
 
   card: {
-    channel: "Chuyến đang theo dõi",
     setOff: "Nên đi {{time}}",
     japanTime: "{{time}} giờ Nhật",
     leaveBy: "Đi muộn nhất",
@@ -66,7 +69,7 @@ export const trip = {
     setting: "Nhắc giờ xuất phát",
     settingDetail: "Thông báo một lần khi đến giờ ra trạm cho chuyến đang theo dõi.",
     body: "Muộn nhất phải đi lúc {{time}}",
-    refused: "Thông báo đang tắt, nên sẽ không có lời nhắc xuất phát.",
+    refused: "Máy đang chặn lời nhắc xuất phát.",
     failed: "Không đặt được lời nhắc xuất phát.",
     mayBeLate:
       "Lời nhắc xuất phát có thể đến muộn. Hãy cho phép “Chuông báo và lời nhắc” để nhận đúng giờ.",
