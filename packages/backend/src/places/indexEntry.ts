@@ -72,7 +72,8 @@ export function keysOf(entry: IndexEntry): IndexKey[] {
     const names = kana ? [...ownNames, romanise(kana)] : ownNames;
     file(names.flatMap(jointNames).flatMap(nameKeys), KEY_PENALTY.jointName);
     file(names.flatMap(nameEndings).flatMap(nameKeys), KEY_PENALTY.ending, false);
-    file(LISTED_TRAITS.filter((trait) => traits & trait).map(traitKey), 0, false);
+    const sorts = LISTED_TRAITS.filter((trait) => traits & trait).map(traitKey);
+    file(sorts, record.sort === "landmark" ? 0 : KEY_PENALTY.namedAfter, false);
   }
   return [...keys.values()];
 }

@@ -14,6 +14,7 @@ export interface Municipality {
 /** 江東区 is `{ ja: "江東区", stem: "Koto", suffix: "ku" }`. 北海道 has no suffix. */
 export interface AreaName {
   ja: string;
+  kana?: string;
   stem: string;
   suffix: string;
 }

@@ -3,14 +3,10 @@ import type { Database } from "../core/database";
 import { toHiragana } from "../core/romanise";
 import { findHouses, type House } from "./findHouses";
 import type { Match } from "./findMatches";
+import { Trait } from "./keys/placeWords";
 import { groupRecords, mergeRecords, type StoredRecord } from "./mergeRecords";
-import {
-  AS_TYPED_BONUS,
-  CLOSE_RANGE,
-  HOUSE_FOUND_BONUS,
-  MATCH_SCORE,
-  SCORE_RANGE,
-} from "./ranking";
+import type { Probe } from "./query/probe";
+import { AS_TYPED_BONUS, CLOSE_RANGE, HOUSE_FOUND_BONUS, SCORE_RANGE } from "./ranking";
 
 export interface Result extends StoredRecord {
   score: number;
@@ -38,11 +34,14 @@ function atHouse({ record, municipality, score }: Result, { number, lat, lon }: 
 function likelyMatches(found: readonly Match[]): Match[] {
   const bestAddress = found.find(({ probe }) => probe.house);
   return found.filter(({ score, probe }) => {
-    if (probe.score < MATCH_SCORE.partial && !probe.prefix)
-      return score >= found[0].score - CLOSE_RANGE;
+    if (probe.partial) return score >= found[0].score - CLOSE_RANGE;
     if (!probe.house || !bestAddress) return score >= found[0].score - SCORE_RANGE;
     return probe.score >= bestAddress.probe.score && score >= bestAddress.score - CLOSE_RANGE;
   });
+}
+
+function asksForHouse({ house = [], partial, traits }: Probe): boolean {
+  return partial ? (traits & Trait.town) !== 0 : house.length > 0;
 }
 
 function resultOf(match: Match, typed: string): Result {
@@ -83,9 +82,7 @@ export async function rankMatches(
     .map((match, at): Result => {
       const [result, house] = [resultOf(match, typed), houses[at]];
       if (house) return atHouse(result, house);
-      return match.probe.house?.length || match.probe.lost
-        ? { ...result, approximate: true }
-        : result;
+      return asksForHouse(match.probe) ? { ...result, approximate: true } : result;
     })
     .sort((a, b) => b.score - a.score);
   const distinct = results.filter(

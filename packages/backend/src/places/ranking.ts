@@ -14,13 +14,19 @@ export const MATCH_SCORE = {
   partial: 200,
 } as const;
 
-/** Taken off a key that isn't the place's own name. A later word falls behind every prefix. */
-export const KEY_PENALTY = { otherName: 10, jointName: 40, ending: 520 } as const;
+/**
+ * Taken off a key that isn't the place's own name. A later word falls behind every prefix, and a
+ * stop that is named after a hospital behind the hospitals.
+ */
+export const KEY_PENALTY = { otherName: 10, jointName: 40, namedAfter: 60, ending: 520 } as const;
 
 /** Taken off a reading of the query that isn't simply a name. */
 export const DOUBT = {
   placeWord: 10,
-  houseNumber: 20,
+  /** 熊本市中央区 is the ward in the city, sooner than the city in the ward. */
+  areaLast: 5,
+  /** More than being served makes up for. */
+  houseNumber: 40,
   area: 60,
   /** A name only begins as typed, and is of the sort that was typed after it. */
   wordsApart: 80,

@@ -1,17 +1,15 @@
-import { Command, InvalidArgumentError } from "commander";
+import { Command } from "commander";
 import type { Database } from "../../core/database";
-import { parsePrefecture } from "../../core/prefectures";
 import { SetupError } from "../../core/setupError";
 import { importAddresses } from "../../places/lists/importAddresses";
 import { publishedAddressLists } from "../../places/lists/publishedLists";
+import { prefectureArgument } from "../arguments";
 import { loadEach } from "../loadEach";
 
 const EVERY_PREFECTURE = Array.from({ length: 47 }, (_, index) => index + 1);
 
 function addPrefecture(text: string, earlier: number[] = []): number[] {
-  const prefecture = parsePrefecture(text);
-  if (!prefecture) throw new InvalidArgumentError("Give a code from 1 to 47, or a name.");
-  return [...earlier, prefecture];
+  return [...earlier, prefectureArgument(text)];
 }
 
 export function addressesCommand(database: Database): Command {

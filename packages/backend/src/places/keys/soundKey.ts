@@ -45,21 +45,22 @@ export function lettersOf(name: string): string {
   if (/\p{sc=Han}/u.test(name)) return "";
   const plain = withoutDiacritics(name.normalize("NFKC").toLowerCase())
     .replace(/\d{1,4}/g, (digits) => numberInKana(Number(digits)))
-    .replace(/oh(?![aiueoy])/g, "o");
+    .replace(/oh(?![a-z])/g, "o");
   const spelt = spellOut(toHiragana(plain)).replace(/\P{L}/gu, "");
   return /^[a-z]+$/.test(spelt) ? spelt : "";
 }
 
 /**
- * Folds the usual romanisations into one, with no long vowels or doubled consonants. The last step
- * makes the ichi-chome that a digit gives the same as itchome.
+ * Folds the usual romanisations into one, with no long vowels or doubled consonants. Itchome becomes
+ * the ichi-chome that a digit gives.
  */
 export function foldSpelling(letters: string): string {
   return letters
     .replace(RESPELT, (spelling) => RESPELLINGS[spelling])
+    .replace(/(?<=i|ha)[tc](?=chou?m)/g, "chi")
     .replace(/m(?=[bmp])/g, "n")
-    .replace(/t(?=ch)|(?<=o)[ou]+|(?<=(.))\1/g, "")
-    .replace(/(?<=i|ha)chi(?=chom)/g, "");
+    .replace(/t(?=ch)|(?<=o)(?:[ou]+|h(?![aiueoy]))/g, "")
+    .replace(/(.)\1\1?/g, "$1");
 }
 
 /** What the ways of spelling one sound have in common: しんばし, Shimbashi, sinbasi. */

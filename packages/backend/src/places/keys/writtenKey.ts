@@ -9,7 +9,7 @@ import { USUAL_KANJI } from "./kanjiVariants";
 export function writtenKey(name: string): string {
   return toHiragana(name.normalize("NFKC").toLowerCase())
     .replace(/\d{1,4}/g, (digits) => number2kanji(Number(digits)))
-    .replace(/[^\p{L}\p{N}]|ー|[大小]?字|(?<=丁)目/gu, "")
+    .replace(/[^\p{L}\p{N}]|ー|(?<![十文])[大小]?字|(?<=丁)目/gu, "")
     .replace(/(.)々/gu, "$1$1")
     .replace(/[ゕゖ]|(?<=\p{sc=Han})け/gu, "が")
     .replace(/\p{sc=Han}/gu, (kanji) => USUAL_KANJI.get(kanji) ?? kanji)

@@ -2,6 +2,7 @@ import type { Point } from "@sorosoro/contract";
 import { prefectureNames } from "../../core/prefectures";
 import { toHiragana } from "../../core/romanise";
 import type { IndexEntry } from "../indexEntry";
+import { soundKey } from "../keys/soundKey";
 import { mostCentral } from "../mostCentral";
 import { type AreaName, type Municipality, prefectureOf } from "../municipalities";
 import { areaNames } from "../query/gazetteer";
@@ -17,12 +18,27 @@ const ENGLISH_SUFFIXES: Record<string, string> = {
 };
 
 /** 札幌市中央区 and SAPPORO SHI CHUO KU give a city and a ward. */
-function partsOf({ 市区町村名: name, 市区町村名ローマ字: romaji }: TownRow): AreaName[] {
+function partsOf({
+  市区町村名: name,
+  市区町村名カナ: kana,
+  市区町村名ローマ字: romaji,
+}: TownRow): AreaName[] {
   const names = /^(.+郡)(.+[町村])$|^(.+市)(.+区)$/.exec(name)?.slice(1).filter(Boolean) ?? [name];
   const spellings = romaji.toLowerCase().split(/(?<= gun| shi) (?=\S+ )/);
+  // Only the romaji shows where the first part's reading ends.
+  const cut = Array.from(kana).findIndex(
+    (_, at) => soundKey(kana.slice(0, at)) === soundKey(spellings[0]),
+  );
+  const readings =
+    names.length === 1 ? [kana] : cut > 0 ? [kana.slice(0, cut), kana.slice(cut)] : [];
   return names.map((ja, at) => {
     const [, stem = "", suffix = ""] = /^(.+) (\w+)$/.exec(spellings[at] ?? "") ?? [];
-    return { ja, stem: titleCase(stem), suffix };
+    return {
+      ja,
+      kana: readings[at] ? toHiragana(readings[at]) : undefined,
+      stem: titleCase(stem),
+      suffix,
+    };
   });
 }
 
@@ -75,7 +91,13 @@ export function municipalityEntries(
     const { marked, bare } = areaNames(part);
     const en = part.stem ? `${part.stem} ${ENGLISH_SUFFIXES[part.ja.slice(-1)]}` : undefined;
     return {
-      record: { id: `area:${id}`, sort: "town", names: { ja: part.ja, en }, lat, lon },
+      record: {
+        id: `area:${id}`,
+        sort: "town",
+        names: { ja: part.ja, kana: part.kana, en },
+        lat,
+        lon,
+      },
       prominence: PROMINENCE.municipality,
       municipality: code,
       otherNames: [...marked, ...bare],

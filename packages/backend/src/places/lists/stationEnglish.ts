@@ -53,6 +53,7 @@ export function stationEnglish(
   }
   let words = kana
     .replace(/^じぇいあーる/, "JR ")
+    .replace(/^しん(?=.+くうこう$)/, "New ")
     .replace(/こくさい(?=くうこう)/, " International ")
     .replace(/くうこう(?=$|[（だ])/, " Airport ")
     .replace(TERMINALS, terminalsInEnglish);

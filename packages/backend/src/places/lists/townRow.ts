@@ -1,7 +1,11 @@
 import { z } from "zod";
 import { latCell, lonCell, nameCell } from "./listLayout";
 
-const blank = z.literal("").transform(() => undefined);
+const blankOr = (cell: z.ZodType<number, string>): z.ZodType<number | undefined, string> =>
+  z
+    .string()
+    .transform((text) => text || undefined)
+    .pipe(cell.optional());
 
 /** A row of Geolonia's list: a town, a chōme or a hamlet (小字). */
 export const townRow = z.object({
@@ -17,8 +21,8 @@ export const townRow = z.object({
   大字町丁目名カナ: z.string(),
   大字町丁目名ローマ字: z.string(),
   "小字・通称名": z.string(),
-  緯度: z.union([latCell, blank], "must be blank or a latitude in Japan"),
-  経度: z.union([lonCell, blank], "must be blank or a longitude in Japan"),
+  緯度: blankOr(latCell),
+  経度: blankOr(lonCell),
 });
 export type TownRow = z.output<typeof townRow>;
 

@@ -1,11 +1,12 @@
 import { kanji2number } from "@geolonia/japanese-numeral";
-import { nameKeys } from "../keys/nameKeys";
+import { isLatin, nameKeys } from "../keys/nameKeys";
 import { Trait } from "../keys/placeWords";
+import { soundKey } from "../keys/soundKey";
 import { DOUBT, MATCH_SCORE, WRITTEN_AS_ADDRESS_BONUS } from "../ranking";
 import { areaReadings, type Reading } from "./areaReadings";
 import { trimBreaks } from "./cleanQuery";
 import type { Gazetteer } from "./gazetteer";
-import type { Probe } from "./probe";
+import type { Probe, Spellings } from "./probe";
 
 /** A reading whose name is a town's, with the numbers that were written beside it. */
 export interface AddressReading extends Reading {
@@ -21,7 +22,7 @@ const CHOME = "(?:丁目|丁(?=[\\d ]|$)|ちょうめ|[ -]?cho[u ]?me)";
 const UNIT = `(?:${CHOME}|番地|番(?![町丁])|号|[ -]?banchi)`;
 /** 1-16-21, 一丁目16番21号, 2 chome-8-1, 123番地の4; but not the numbers in 北1条 or 西11番町. */
 const NUMBERS = new RegExp(
-  `(?:${NUMBER}(?:${UNIT}[ の-]?|[の-]))*(?:${NUMBER}${UNIT}|\\d{1,6}(?![\\d条線番]|地割|[ -]?jo(?![a-z])|-?jo|-?ban)|(?<=[の目-])${KANJI}(?= |$))`,
+  `(?:${NUMBER}(?:${UNIT}[ の-]?|[の-]))*(?:${NUMBER}${UNIT}|\\d{1,6}(?![\\d条線番階]|地割| ?(?:jo|f)(?![a-z])|-?jo|-?ban)|(?<=[の目-])${KANJI}(?= |$))`,
   "y",
 );
 const NUMBER_START =
@@ -67,19 +68,26 @@ export function addressReadings(text: string, gazetteer: Gazetteer): AddressRead
   });
 }
 
-export function addressProbes({ name, area, doubt, numbers, hasChome }: AddressReading): Probe[] {
+function asWritten(name: string, ending: string): Spellings[] {
+  return [{ keys: nameKeys(name + ending), prefix: false }];
+}
+
+/** Looks for the chōme that the first number names and, unless it surely does, for the town itself. */
+export function addressProbes(reading: AddressReading, spell = asWritten): Probe[] {
+  const { name, area, doubt, numbers, hasChome } = reading;
   const [first, ...rest] = numbers;
-  const bonus = area ? WRITTEN_AS_ADDRESS_BONUS : 0;
-  const town = {
-    prefix: false,
-    area,
-    traits: Trait.town,
-    score: MATCH_SCORE.exact + bonus - doubt,
-  };
-  const chome = /\p{sc=Han}/u.test(name) ? ["丁目"] : ["丁目", "chome"];
-  const keys = chome.flatMap((word) => nameKeys(`${name} ${first}${word}`));
-  const inChome = { ...town, keys, house: rest };
-  if (hasChome) return [inChome];
-  const score = town.score - DOUBT.houseNumber;
-  return [inChome, { ...town, keys: nameKeys(name), house: numbers, score }];
+  const score = MATCH_SCORE.exact + (area ? WRITTEN_AS_ADDRESS_BONUS : 0) - doubt;
+  const lookUp = (ending: string, house: number[], penalty: number): Probe[] =>
+    spell(name, ending).map((spellings) => ({
+      ...spellings,
+      area,
+      traits: Trait.town,
+      score: score - penalty,
+      house,
+    }));
+  return [
+    ...(isLatin(name) ? [] : lookUp(` ${first}丁目`, rest, 0)),
+    ...(soundKey(name) ? lookUp(` ${first}-chome`, rest, 0) : []),
+    ...(hasChome ? [] : lookUp("", numbers, DOUBT.houseNumber)),
+  ];
 }

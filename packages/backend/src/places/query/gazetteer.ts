@@ -41,10 +41,14 @@ function areaKey(name: string): string {
 }
 
 /** What an area is called with a word such as 市, "city" or "tỉnh", and without one. */
-export function areaNames({ ja, stem, suffix }: AreaName): { marked: string[]; bare: string[] } {
+export function areaNames({ ja, kana = "", stem, suffix }: AreaName): {
+  marked: string[];
+  bare: string[];
+} {
   const { after = [], before = [] } = TRANSLATIONS[suffix] ?? {};
   const marked = [
     ja,
+    kana,
     ...[suffix, ...after].map((word) => `${stem} ${word}`),
     ...before.map((word) => `${word} ${stem}`),
   ];

@@ -3,7 +3,7 @@ import { isLatin, nameKeys } from "../keys/nameKeys";
 import { LISTED_TRAITS, PLACE_WORDS, type PlaceWord, Trait, traitKey } from "../keys/placeWords";
 import { soundKey } from "../keys/soundKey";
 import { DOUBT, MATCH_SCORE, WRITTEN_AS_ADDRESS_BONUS } from "../ranking";
-import { cutsOf, type Reading } from "./areaReadings";
+import { cutsOf, isUnmarked, type Reading } from "./areaReadings";
 import { trimBreaks } from "./cleanQuery";
 import type { Gazetteer } from "./gazetteer";
 import type { Probe } from "./probe";
@@ -37,14 +37,13 @@ function beginnings(name: string): string[] {
   return folded && isLatin(name) ? keys.flatMap((key) => [key, key.slice(0, -1) + folded]) : keys;
 }
 
-function lookUp(
-  names: string[],
-  { area, doubt }: Reading,
-  traits: number,
-): [exact: Probe, prefix: Probe] {
+function lookUp(names: string[], reading: Reading, traits: number): [exact: Probe, prefix: Probe] {
+  const { area, doubt } = reading;
   // Within an area, the index is read until enough keys fit: for a letter or two, most of it.
   const tooShort = area ? /^[a-z]{1,2}$/ : /^$/;
-  const begun = names.flatMap(beginnings).filter((key) => !tooShort.test(key));
+  const begun = isUnmarked(reading)
+    ? []
+    : names.flatMap(beginnings).filter((key) => !tooShort.test(key));
   return [
     {
       keys: names.flatMap(nameKeys),
@@ -107,7 +106,8 @@ export function nameProbes(reading: Reading, gazetteer: Gazetteer): Probe[] {
   const split = splitPlaceWord(reading.name);
   const [exact, prefix] = lookUp([reading.name], reading, 0);
   if (split?.stem === "") {
-    return [exact, ...(reading.area ? [] : [prefix]), ...sortProbes(reading, split.word)];
+    const mayBeginName = !reading.area && !reading.name.includes(" ");
+    return [exact, ...(mayBeginName ? [prefix] : []), ...sortProbes(reading, split.word)];
   }
 
   const probes = [exact, prefix, ...(split ? translatedProbes(reading, split, gazetteer) : [])];

@@ -1,9 +1,9 @@
 import { nameKeys } from "../keys/nameKeys";
 import { Trait } from "../keys/placeWords";
-import { DOUBT, MATCH_SCORE } from "../ranking";
+import { MATCH_SCORE } from "../ranking";
 import { type AddressReading, addressProbes, addressReadings } from "./addressProbes";
-import { areaReadings, cutsOf, type Reading } from "./areaReadings";
-import { cleanQuery, trimBreaks } from "./cleanQuery";
+import { areaReadings, cutsOf, isUnmarked, type Reading } from "./areaReadings";
+import { cleanQuery } from "./cleanQuery";
 import type { Gazetteer } from "./gazetteer";
 import { misspellings } from "./misspellings";
 import { nameProbes, splitPlaceWord } from "./nameProbes";
@@ -33,21 +33,27 @@ function misspeltProbes({ name, area, doubt }: Reading): Probe[] {
   }));
 }
 
+function misspeltAddressProbes(reading: AddressReading): Probe[] {
+  const doubt = reading.doubt + MATCH_SCORE.exact - MATCH_SCORE.misspelt;
+  return addressProbes({ ...reading, doubt }, misspellings);
+}
+
 /** 新宿駅東口 gives 新宿駅, and an address in a hamlet or chōme that isn't listed gives its town. */
 function shortenedProbes(reading: Reading | AddressReading): Probe[] {
   const { name, area } = reading;
-  const lost = "numbers" in reading;
-  const shortest = area ? 1 : Math.max(2, name.length / 4);
-  const fronts = [...cutsOf(name), name.length]
-    .map((cut) => trimBreaks(name.slice(0, cut)))
-    .filter(({ length }) => length >= shortest);
+  const isAddress = "numbers" in reading;
+  const isBreak = (cut: number): boolean =>
+    name[cut - 1] === " " ||
+    (!/[a-z-]/.test(name[cut - 1]) &&
+      (isAddress || name[cut] === "駅" || cut >= Math.max(2, name.length / 3)));
+  const fronts = [...cutsOf(name).filter(isBreak), name.length].map((cut) => name.slice(0, cut));
   return fronts.slice(0, MAX_SHORTENINGS).map((front, at) => ({
     keys: nameKeys(front),
     prefix: false,
     area,
-    traits: lost ? Trait.town | Trait.whole : Trait.whole,
+    traits: isAddress ? Trait.town | Trait.whole : Trait.whole,
     score: MATCH_SCORE.partial - SHORTENING_COST * (fronts.length - at),
-    lost,
+    partial: true,
   }));
 }
 
@@ -71,17 +77,22 @@ export function parseQuery(query: string, gazetteer: Gazetteer): ParsedQuery {
   const readings = areaReadings(text, gazetteer);
   const addresses = addressReadings(text, gazetteer);
   // The text as it is, and with the most that is clearly an area taken off.
-  const likeliest = readings.slice(0, 2).filter(({ doubt }) => doubt < DOUBT.unmarkedArea);
+  const likeliest = readings.slice(0, 2).filter((reading) => !isUnmarked(reading));
   const placedAddresses = addresses
-    .filter(({ area, doubt }) => area && doubt < DOUBT.unmarkedArea)
+    .filter((reading) => reading.area && !isUnmarked(reading))
     .sort((a, b) => a.name.length - b.name.length)
     .slice(0, 2);
   return {
     asTyped: worthSending([
       ...readings.flatMap((reading) => nameProbes(reading, gazetteer)),
-      ...addresses.flatMap(addressProbes),
+      ...addresses.flatMap((reading) => addressProbes(reading)),
     ]),
-    misspelt: () => worthSending(likeliest.flatMap(misspeltProbes)),
+    misspelt: () =>
+      worthSending(
+        placedAddresses.length > 0
+          ? misspeltAddressProbes(placedAddresses[0])
+          : likeliest.flatMap(misspeltProbes),
+      ),
     inPart: () =>
       worthSending([
         ...likeliest.flatMap((reading) => widenedProbes(reading, gazetteer)),

@@ -1,10 +1,13 @@
-/** One look-up in the index. A query becomes several, which go to PostgreSQL together. */
-export interface Probe {
+export interface Spellings {
   keys: string[];
   /** Finds the keys that are longer than one of these and begin with it, instead of the same ones. */
   prefix: boolean;
   /** LIKE patterns, one of which a longer key must fit. */
   patterns?: string[];
+}
+
+/** One look-up in the index. A query becomes several, which go to PostgreSQL together. */
+export interface Probe extends Spellings {
   /** The codes of the municipalities to look in. */
   area?: number[];
   /** `Trait` bits, all of which a key must have. */
@@ -12,6 +15,6 @@ export interface Probe {
   score: number;
   /** The numbers left over after the town or chōme: block, house and perhaps a room. */
   house?: number[];
-  /** Part of an address was dropped to find its town, so its numbers mean nothing there. */
-  lost?: boolean;
+  /** The end of the name was dropped, and with it an address's numbers. */
+  partial?: boolean;
 }
