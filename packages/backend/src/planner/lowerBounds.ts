@@ -2,97 +2,167 @@ import { changeMinutes, MAX_CHANGE_WALK_M, MAX_RIDES, walkMinutes } from "@soros
 import type { Ends } from "./journey";
 import { Minimums } from "./minimums";
 import { type Network, NEVER } from "./network";
+import { PatternSet } from "./patternSet";
+
+/** The least seconds to the door with some number of changes still to come; `NEVER` for no way. */
+export interface SecondsLeft {
+  /** By pole, having just got off there. */
+  alighted: Minimums;
+  /** By pole, ready to board there. */
+  waiting: Minimums;
+  /** By call, as the vehicle leaves it, and the patterns for which that has been worked out. */
+  leaving: Int32Array;
+  patterns: readonly number[];
+}
 
 /**
- * The least seconds in which the door could be reached if nobody ever waited, worked backwards from
- * the destination. The search uses them to give up on a ride before reading its times.
- *
- * Each list is indexed by the number of changes still to come.
+ * How soon the door could be reached if nobody ever waited, worked backwards from the destination.
+ * The search uses these bounds to give up on a ride before reading its times.
  */
 export class LowerBounds {
-  /** By pole, having just got off there. */
-  readonly fromAlighting: Minimums[];
-  /** By call, as the vehicle leaves it. */
-  readonly fromCall: Minimums[];
-  /** By pole, ready to board there. */
-  readonly fromBoarding: Minimums[];
+  /** By the number of changes still to come. */
+  readonly secondsLeft: SecondsLeft[];
   /** By the metres of its walk: the seconds that a change takes at this rider's speed. */
   readonly changeSeconds = new Int32Array(MAX_CHANGE_WALK_M + 1);
 
-  /** By pattern: minus the last call worth getting off at. */
-  private readonly lastUseful: Minimums;
-  /** By pattern: the first call at which the rider can board it from the origin. */
-  private readonly firstCatchable: Minimums;
+  /** By bus pattern: the first call at which it can be boarded from the origin. */
+  private readonly firstBuses: Minimums;
+  /** The poles where a first bus sets down, and those within a change of them. */
+  private readonly afterOneRide: Minimums;
+  private readonly afterOneChange: Minimums;
+  private readonly secondRides: PatternSet;
+  private readonly goingThere: PatternSet;
 
   constructor(private readonly network: Network) {
-    const lists = (size: number): Minimums[] =>
-      Array.from({ length: MAX_RIDES }, () => new Minimums(size));
-    this.fromAlighting = lists(network.poleStop.length);
-    this.fromBoarding = lists(network.poleStop.length);
-    this.fromCall = lists(network.callPole.length);
-    this.lastUseful = new Minimums(network.patternIsBus.length);
-    this.firstCatchable = new Minimums(network.patternIsBus.length);
+    const poleCount = network.poleStop.length;
+    const patternCount = network.patternIsBus.length;
+    this.secondsLeft = Array.from({ length: MAX_RIDES }, () => ({
+      alighted: new Minimums(poleCount),
+      waiting: new Minimums(poleCount),
+      leaving: new Int32Array(network.callPole.length).fill(NEVER),
+      patterns: [],
+    }));
+    this.firstBuses = new Minimums(patternCount);
+    this.afterOneRide = new Minimums(poleCount);
+    this.afterOneChange = new Minimums(poleCount);
+    this.secondRides = new PatternSet(patternCount);
+    this.goingThere = new PatternSet(patternCount);
   }
 
-  measure({ firstWalks, lastWalks, walkSpeedMpm }: Ends): void {
+  measure(ends: Ends): void {
+    const { network, goingThere, secondRides } = this;
+    const [last, lastButOne, lastButTwo] = this.secondsLeft;
+    this.clear();
     for (let metres = 0; metres <= MAX_CHANGE_WALK_M; metres++) {
-      this.changeSeconds[metres] = 60 * changeMinutes(metres, walkSpeedMpm);
+      this.changeSeconds[metres] = 60 * changeMinutes(metres, ends.walkSpeedMpm);
     }
-    for (let changes = 0; changes < MAX_RIDES; changes++) {
-      this.fromAlighting[changes].clear();
-      this.fromCall[changes].clear();
-      this.fromBoarding[changes].clear();
+    const firstBuses = this.lookAhead(ends);
+
+    for (const { pole, metres } of ends.lastWalks) {
+      last.alighted.lower(pole, 60 * walkMinutes(metres, ends.walkSpeedMpm));
     }
-    for (const { pole, metres } of lastWalks) {
-      this.fromAlighting[0].lower(pole, 60 * walkMinutes(metres, walkSpeedMpm));
-    }
-    void firstWalks;
-    for (let changes = 0; changes < MAX_RIDES; changes++) {
-      if (changes > 0) this.walkBack(changes);
-      this.rideBack(changes);
-    }
+    goingThere.setToCallingAt(network, last.alighted.keys());
+    this.rideBack(last, goingThere.sharedWith(goingThere));
+
+    // A ride with one change to come is the first or the second; one with two is the first.
+    this.change(last.waiting, lastButOne.alighted);
+    goingThere.setToCallingAt(network, lastButOne.alighted.keys());
+    this.rideBack(lastButOne, goingThere.sharedWith(secondRides));
+
+    this.changeFromFirstBuses(lastButOne.waiting, lastButTwo.alighted);
+    this.rideBack(lastButTwo, firstBuses);
   }
 
-  private walkBack(changes: number): void {
+  /** From a call near the origin, with any number of changes. */
+  leastSecondsFrom(call: number): number {
+    let least = NEVER;
+    for (const { leaving } of this.secondsLeft) least = Math.min(least, leaving[call]);
+    return least;
+  }
+
+  private clear(): void {
+    const { patternStart } = this.network;
+    for (const { alighted, waiting, leaving, patterns } of this.secondsLeft) {
+      alighted.clear();
+      waiting.clear();
+      for (const one of patterns) leaving.fill(NEVER, patternStart[one], patternStart[one + 1]);
+    }
+    this.firstBuses.clear();
+    this.afterOneRide.clear();
+    this.afterOneChange.clear();
+  }
+
+  /** Gives the patterns of the first buses, and notes those within one change of them. */
+  private lookAhead({ firstWalks }: Ends): number[] {
+    const { network, firstBuses, afterOneRide, afterOneChange } = this;
+    const { patternStart, patternIsBus, callPattern, callPole, poleCallStart, poleCalls } = network;
+    for (const { pole } of firstWalks) {
+      for (let index = poleCallStart[pole]; index < poleCallStart[pole + 1]; index++) {
+        const call = poleCalls[index];
+        const pattern = callPattern[call];
+        if (patternIsBus[pattern] && network.callBoards[call]) firstBuses.lower(pattern, call);
+      }
+    }
+    const patterns = Array.from(firstBuses.keys());
+    for (const pattern of patterns) {
+      for (let call = firstBuses.values[pattern] + 1; call < patternStart[pattern + 1]; call++) {
+        afterOneRide.lower(callPole[call], 0);
+      }
+    }
+    this.change(afterOneRide, afterOneChange);
+    this.secondRides.setToCallingAt(network, afterOneChange.keys());
+    return patterns;
+  }
+
+  private change(from: Minimums, to: Minimums): void {
     const { changeStart, changePole, changeMetres } = this.network;
     const { changeSeconds } = this;
-    const boarding = this.fromBoarding[changes - 1];
-    const alighting = this.fromAlighting[changes];
-    for (const pole of boarding.keys()) {
-      const seconds = boarding.values[pole];
-      for (let change = changeStart[pole]; change < changeStart[pole + 1]; change++) {
-        alighting.lower(changePole[change], seconds + changeSeconds[changeMetres[change]]);
+    const poles = from.keys();
+    for (let index = 0; index < poles.length; index++) {
+      const pole = poles[index];
+      const seconds = from.values[pole];
+      const end = changeStart[pole + 1];
+      for (let change = changeStart[pole]; change < end; change++) {
+        to.lower(changePole[change], seconds + changeSeconds[changeMetres[change]]);
       }
     }
   }
 
-  private rideBack(changes: number): void {
-    const { poleCallStart, poleCalls, callPattern } = this.network;
-    const { lastUseful } = this;
-    lastUseful.clear();
-    for (const pole of this.fromAlighting[changes].keys()) {
-      for (let index = poleCallStart[pole]; index < poleCallStart[pole + 1]; index++) {
-        lastUseful.lower(callPattern[poleCalls[index]], -poleCalls[index]);
+  /** As `change`, but only into the poles where a first bus sets down, which are far fewer. */
+  private changeFromFirstBuses({ values }: Minimums, to: Minimums): void {
+    const { changeStart, changePole, changeMetres } = this.network;
+    const { changeSeconds } = this;
+    const poles = this.afterOneRide.keys();
+    for (let index = 0; index < poles.length; index++) {
+      const pole = poles[index];
+      const end = changeStart[pole + 1];
+      let least = NEVER;
+      for (let change = changeStart[pole]; change < end; change++) {
+        least = Math.min(least, values[changePole[change]] + changeSeconds[changeMetres[change]]);
       }
-    }
-    for (const pattern of lastUseful.keys()) {
-      this.rideBackAlong(changes, this.network.patternStart[pattern], -lastUseful.values[pattern]);
+      to.lower(pole, least);
     }
   }
 
-  private rideBackAlong(changes: number, firstCall: number, lastCall: number): void {
-    const { callPole, callBoards, callAlights, callFastest } = this.network;
-    const alighting = this.fromAlighting[changes].values;
-    const fromCall = this.fromCall[changes];
-    const fromBoarding = this.fromBoarding[changes];
-    let door = NEVER;
-    for (let call = lastCall; call >= firstCall; call--) {
-      const pole = callPole[call];
-      if (door < NEVER && callBoards[call]) {
-        fromCall.lower(call, door - callFastest[call]);
-        fromBoarding.lower(pole, door - callFastest[call]);
+  private rideBack(secondsLeft: SecondsLeft, patterns: readonly number[]): void {
+    const { patternStart, callPole, callBoards, callAlights, paceArrives, paceLeaves } =
+      this.network;
+    const { leaving, waiting } = secondsLeft;
+    const alighted = secondsLeft.alighted.values;
+    secondsLeft.patterns = patterns;
+    for (const pattern of patterns) {
+      const first = patternStart[pattern];
+      let door = NEVER;
+      for (let call = patternStart[pattern + 1] - 1; call >= first; call--) {
+        const pole = callPole[call];
+        if (door < NEVER && callBoards[call]) {
+          const seconds = door - paceLeaves[call];
+          leaving[call] = seconds;
+          waiting.lower(pole, seconds);
+        }
+        const rest = alighted[pole];
+        if (rest < NEVER && callAlights[call]) door = Math.min(door, paceArrives[call] + rest);
       }
-      if (callAlights[call]) door = Math.min(door, callFastest[call] + alighting[pole]);
     }
   }
 }

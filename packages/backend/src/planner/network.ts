@@ -1,34 +1,42 @@
 /** Later than any time, and small enough that adding a few of them overflows nothing. */
 export const NEVER = 1 << 28;
 
-/**
- * Where vehicles go, on whichever day. A pattern is a sequence of calls at poles, and calls are
- * numbered through all patterns. A `…Start` array cuts another into lists: list `i` runs from
- * `start[i]` up to `start[i + 1]`.
- */
-export interface Network {
+// A `…Start` array cuts another into lists: list `i` runs from `start[i]` up to `start[i + 1]`.
+
+/** A pattern is a sequence of calls at poles. Calls are numbered through all patterns. */
+export interface Calls {
   patternStart: Int32Array;
   patternIsBus: Uint8Array;
-
   callPattern: Int32Array;
   callPole: Int32Array;
   callBoards: Uint8Array;
   callAlights: Uint8Array;
-  /** Seconds from the pattern's first call if every hop took the least that it ever does. */
-  callFastest: Int32Array;
+  /** No run takes fewer seconds between two calls than `paceArrives[to] - paceLeaves[from]`. */
+  paceArrives: Int32Array;
+  paceLeaves: Int32Array;
+}
 
-  /** By pole: the calls made there. */
+export interface CallsByPole {
   poleCallStart: Int32Array;
   poleCalls: Int32Array;
-  /** By pole: a number that the poles of one named stop share. */
-  poleStop: Int32Array;
-  /** By pole: 1 if `Schedule.allowsChange` must be asked about changes from it. */
-  poleHasRules: Uint8Array;
+  /** The patterns of those calls, as pairs of a `PatternSet`'s word and its bits. */
+  polePatternStart: Int32Array;
+  polePatterns: Int32Array;
+}
 
+export interface Changes {
   /** By pole: the poles within a change's walk, itself included. Both ways are alike. */
   changeStart: Int32Array;
   changePole: Int32Array;
   changeMetres: Uint16Array;
+  /** By pole: a number that the poles of one named stop share. */
+  poleStop: Int32Array;
+}
+
+/** Where vehicles go, on whichever day. */
+export interface Network extends Calls, CallsByPole, Changes {
+  /** By pole: 1 if `Schedule.allowsChange` must be asked about changes from it. */
+  poleHasRules: Uint8Array;
 }
 
 /** One vehicle's passage along a pattern. */
@@ -75,4 +83,9 @@ export function alightingsAfter({ callAlights, callPattern }: Network, board: nu
     if (callAlights[call]) calls.push(call);
   }
   return calls;
+}
+
+/** How many calls its pattern has made before this one. */
+export function positionOf({ patternStart, callPattern }: Network, call: number): number {
+  return call - patternStart[callPattern[call]];
 }

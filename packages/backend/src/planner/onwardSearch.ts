@@ -112,7 +112,7 @@ export class OnwardSearch {
     maxWalked: number,
   ): Journey | undefined {
     const { depart, run, call, metres } = boarding;
-    if (depart + this.bounds.fromCall[changes].values[call] > arriveBy) return undefined;
+    if (depart + this.bounds.secondsLeft[changes].leaving[call] > arriveBy) return undefined;
     if (changes !== this.changes || arriveBy > this.arriveBy || maxWalked > this.maxWalked) {
       this.forget();
     }
@@ -154,7 +154,7 @@ export class OnwardSearch {
     ride.run = run;
     ride.board = board;
     const { start, row, arrivals } = this.schedule.runs[run];
-    const secondsLeft = this.bounds.fromAlighting[changesLeft].values;
+    const secondsLeft = this.bounds.secondsLeft[changesLeft].alighted.values;
     const lastCall = Math.min(exploredFrom, patternStart[callPattern[board] + 1] - 1);
     for (let call = board + 1; call <= lastCall; call++) {
       const pole = callPole[call];
@@ -178,7 +178,7 @@ export class OnwardSearch {
     }
 
     const { changeSeconds } = this.bounds;
-    const secondsLeft = this.bounds.fromBoarding[changesLeft - 1].values;
+    const secondsLeft = this.bounds.secondsLeft[changesLeft - 1].waiting.values;
     const isFirst = changesLeft === this.changes;
     for (let change = changeStart[from]; change < changeStart[from + 1]; change++) {
       const pole = changePole[change];
@@ -205,8 +205,8 @@ export class OnwardSearch {
     if (ready >= exploredFrom) return;
 
     const board = this.schedule.boardAt(pole);
-    const fromPole = this.bounds.fromBoarding[changesLeft].values[pole];
-    const fromCall = this.bounds.fromCall[changesLeft].values;
+    const fromPole = this.bounds.secondsLeft[changesLeft].waiting.values[pole];
+    const fromCall = this.bounds.secondsLeft[changesLeft].leaving;
     const came = this.stages[changesLeft + 1].ride;
     for (let at = firstDepartureFrom(board, ready); at < board.length; at += BOARD_STRIDE) {
       const depart = board[at];

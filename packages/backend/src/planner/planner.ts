@@ -44,7 +44,7 @@ export class Planner {
       schedule,
       ends,
       window,
-      (call, depart) => depart + this.leastSecondsFrom(call) <= window.arriveBy,
+      (call, depart) => depart + this.bounds.leastSecondsFrom(call) <= window.arriveBy,
     ).sort((a, b) => b.leaveBy - a.leaveBy);
 
     const found: Journey[] = [];
@@ -61,7 +61,8 @@ export class Planner {
     return ends.firstWalks.some(({ pole }) =>
       callsAt(network, pole).some(
         (call) =>
-          network.patternIsBus[network.callPattern[call]] && this.leastSecondsFrom(call) < NEVER,
+          network.patternIsBus[network.callPattern[call]] &&
+          this.bounds.leastSecondsFrom(call) < NEVER,
       ),
     );
   }
@@ -69,12 +70,6 @@ export class Planner {
   private measure(ends: Ends): void {
     if (ends !== this.measured) this.bounds.measure(ends);
     this.measured = ends;
-  }
-
-  private leastSecondsFrom(call: number): number {
-    let least = NEVER;
-    for (const { values } of this.bounds.fromCall) least = Math.min(least, values[call]);
-    return least;
   }
 
   /**

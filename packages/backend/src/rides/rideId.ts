@@ -68,9 +68,10 @@ export function findRide(
   if (!key) return undefined;
   const [day, feedId, poleId, , , hops, tripId] = key;
   const feed = timetable.editions.find((one) => one.feedId === feedId && one.servicesOn(day));
-  const pole = feed?.edition.poles.find((one) => one.id === poleId);
-  if (!pole) return undefined;
-  for (const ride of ridesFrom(timetable, live, timetable.poles.indexOf(pole), day, hops)) {
+  const index = feed?.edition.poles.findIndex((one) => one.id === poleId) ?? -1;
+  if (!feed || index < 0) return undefined;
+  const pole = timetable.poleNumbers.get(feed)![index];
+  for (const ride of ridesFrom(timetable, live, pole, day, hops)) {
     if (ride.run.trips[0].tripId === tripId && rideIdOf(ride) === rideId) return ride;
   }
   return undefined;

@@ -6,7 +6,7 @@ import { arrivalAt, departureAt, tripCallOf } from "../timetable/timedRun";
 import { rideIdOf } from "./rideId";
 import { alertsOf, liveOf, poleAt, signsAt, stoppingCalls, type TimedRide } from "./timedRide";
 
-export function legEndAt({ lat, lon, names, bay }: Pole): LegEnd {
+function legEndAt({ lat, lon, names, bay }: Pole): LegEnd {
   return { lat, lon, names, bay };
 }
 
@@ -15,7 +15,7 @@ function flag(value: number | boolean): true | undefined {
   return value ? true : undefined;
 }
 
-export function rideLeg(ride: TimedRide, language: Language): Leg {
+export function rideLeg(ride: TimedRide, language: Language): Leg & Record<"from" | "to", LegEnd> {
   const { schedule, run, board, alight } = ride;
   const { edition } = run.course.feed;
   const start = tripCallOf(run, board);

@@ -1,6 +1,7 @@
 import type { Alert, LiveRide, StopTimetable } from "@sorosoro/contract";
 import { Call, type Pole } from "../feeds/edition";
 import { NEVER } from "../planner/network";
+import { poleAlong } from "../timetable/courses";
 import type { DaySchedule } from "../timetable/daySchedule";
 import {
   arrivalAt,
@@ -29,9 +30,8 @@ export interface RidePart {
 
 const STOPS = Call.boards | Call.alights | Call.booked;
 
-export function poleAt(run: TimedRun, call: number): Pole {
-  const { pattern, position } = tripCallOf(run, call);
-  return run.course.feed.edition.poles[pattern.poles[position]];
+export function poleAt({ course, trips }: TimedRun, call: number): Pole {
+  return poleAlong(course, call - trips[0].firstCall);
 }
 
 /** What the vehicle shows as it stands at a call. */

@@ -2,7 +2,7 @@ import { formatDay, MAX_END_WALK_M, type RouteOption, type RoutesReply } from "@
 import { Call, type Operator } from "../feeds/edition";
 import { findBoardings } from "../planner/boardings";
 import type { Journey } from "../planner/journey";
-import { alightingsAfter, callsAt } from "../planner/network";
+import { alightingsAfter, callsAt, positionOf } from "../planner/network";
 import { type Course, operatorOf } from "../timetable/courses";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { nightEndAfter } from "../timetable/nightEnd";
@@ -29,7 +29,7 @@ function nearbyCalls({ timetable: { network, courses }, ends }: Surroundings): N
       const pattern = network.callPattern[call];
       if (!network.patternIsBus[pattern]) continue;
       const course = courses[pattern];
-      const bits = course.patterns[0].calls[call - network.patternStart[pattern]];
+      const bits = course.patterns[0].calls[positionOf(network, call)];
       nearby.push({ call, course, mustBook: (bits & Call.booked) !== 0 });
     }
   }

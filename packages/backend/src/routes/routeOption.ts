@@ -11,7 +11,7 @@ import {
   walkMinutes,
 } from "@sorosoro/contract";
 import type { Journey } from "../planner/journey";
-import { legEndAt, rideLeg } from "../rides/rideLeg";
+import { rideLeg } from "../rides/rideLeg";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { arrivalAt } from "../timetable/timedRun";
 import type { Surroundings } from "./surroundings";
@@ -72,14 +72,15 @@ export function optionWriter(
     let depart = boarding.leaveBy;
     for (const { walkMetres: metres, run: index, board, alight } of rides) {
       const pole = network.callPole[board];
+      const run = schedule.runs[index];
+      const ride = rideLeg({ schedule, run, board, alight }, language);
       if (legs.length === 0 || metres > 0) {
         const path = legs.length === 0 ? origin.pathTo(pole) : changePath(fromPole, pole);
-        legs.push(walkLeg({ from, to: legEndAt(poles[pole]), depart, metres, path }));
+        legs.push(walkLeg({ from, to: ride.from, depart, metres, path }));
       }
-      const run = schedule.runs[index];
-      legs.push(rideLeg({ schedule, run, board, alight }, language));
+      legs.push(ride);
       fromPole = network.callPole[alight];
-      from = legEndAt(poles[fromPole]);
+      from = ride.to;
       depart = arrivalAt(run, alight);
     }
     const path = destination.pathFrom(fromPole);

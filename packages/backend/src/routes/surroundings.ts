@@ -7,7 +7,7 @@ import {
 } from "@sorosoro/contract";
 import type { Ends } from "../planner/journey";
 import type { LiveTimes } from "../realtime/liveTimes";
-import { busPatternAt } from "../stops/nearbyStops";
+import { busCallAt } from "../stops/nearbyStops";
 import type { Timetable } from "../timetable/timetable";
 import type { PolesNear, Walk } from "../walking/walking";
 
@@ -44,7 +44,7 @@ export function lookAround(
   const ends: Ends = {
     firstWalks: origin.walks
       .filter(
-        ({ pole, metres }) => metres <= MAX_END_WALK_M && busPatternAt(network, pole) !== undefined,
+        ({ pole, metres }) => metres <= MAX_END_WALK_M && busCallAt(network, pole) !== undefined,
       )
       .sort((a, b) => a.metres - b.metres || a.pole - b.pole),
     walksFromOrigin: origin.walks,

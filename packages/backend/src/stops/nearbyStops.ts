@@ -1,15 +1,14 @@
 import { type Language, MAX_NEARBY_STOPS, nameIn, type Stop } from "@sorosoro/contract";
 import type { PoleWalk } from "../planner/journey";
-import type { Network } from "../planner/network";
-import { operatorOf } from "../timetable/courses";
+import { type Network, positionOf } from "../planner/network";
+import { operatorOf, poleAlong } from "../timetable/courses";
 import type { Timetable } from "../timetable/timetable";
 
-/** A pattern of buses that calls at a pole, if any does. */
-export function busPatternAt(network: Network, pole: number): number | undefined {
+/** A call that buses make at a pole, if any do. */
+export function busCallAt(network: Network, pole: number): number | undefined {
   const { poleCallStart, poleCalls, callPattern, patternIsBus } = network;
   for (let index = poleCallStart[pole]; index < poleCallStart[pole + 1]; index++) {
-    const pattern = callPattern[poleCalls[index]];
-    if (patternIsBus[pattern]) return pattern;
+    if (patternIsBus[callPattern[poleCalls[index]]]) return poleCalls[index];
   }
   return undefined;
 }
@@ -32,8 +31,10 @@ export function nearbyStops(
 }
 
 export function describeStop(timetable: Timetable, walk: PoleWalk, language: Language): Stop {
-  const { id, lat, lon, names } = timetable.poles[walk.pole];
-  const course = timetable.courses[busPatternAt(timetable.network, walk.pole)!];
+  const { network, courses } = timetable;
+  const call = busCallAt(network, walk.pole)!;
+  const course = courses[network.callPattern[call]];
+  const { id, lat, lon, names } = poleAlong(course, positionOf(network, call));
   return {
     id: `${course.feed.feedId}:${id}`,
     name: nameIn(names, language),

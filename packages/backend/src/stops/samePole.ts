@@ -1,5 +1,5 @@
 import { alightingsAfter, callsAt, type Network } from "../planner/network";
-import type { TimedRide } from "../rides/timedRide";
+import { poleAt, type TimedRide } from "../rides/timedRide";
 import type { TimedRun } from "../timetable/timedRun";
 
 /** Operators that share a pole each list it in their own feed, at all but the same position. */
@@ -34,7 +34,8 @@ export function departuresBeside(network: Network, ride: TimedRide): PoleDepartu
       (call) => poleStop[callPole[call]] === lastStop,
     );
     const isAnotherBay = (run: TimedRun): boolean =>
-      run.course.feed === ride.run.course.feed && callPole[board] !== pole;
+      run.course.feed === ride.run.course.feed &&
+      poleAt(run, board) !== poleAt(ride.run, ride.board);
     const runs = ride.schedule.runsThrough(board).filter((run) => !isAnotherBay(run));
     return runs.map((run) => ({ run, board, alight }));
   });

@@ -1,4 +1,4 @@
-import type { LoadedEdition, Operator, Pattern } from "../feeds/edition";
+import type { LoadedEdition, Operator, Pattern, Pole } from "../feeds/edition";
 import { throughTrips } from "./throughRunning";
 
 /**
@@ -14,6 +14,14 @@ export interface Course {
 
 export function operatorOf({ feed: { edition }, patterns }: Course): Operator {
   return edition.operators[edition.lines[patterns[0].line].operator];
+}
+
+/** The pole of a course's call, as the course's own feed lists it. */
+export function poleAlong({ feed, patterns }: Course, position: number): Pole {
+  let part = 0;
+  let rest = position;
+  while (rest >= patterns[part].poles.length) rest -= patterns[part++].poles.length;
+  return feed.edition.poles[patterns[part].poles[rest]];
 }
 
 /** Which trips run through depends on the day. Calendars this long show every kind of day. */

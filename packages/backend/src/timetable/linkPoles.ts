@@ -1,17 +1,14 @@
 import { setImmediate as letRequestsRun } from "node:timers/promises";
 import { MAX_CHANGE_WALK_M } from "@sorosoro/contract";
 import type { Pole } from "../feeds/edition";
-import type { Network } from "../planner/network";
+import type { Changes } from "../planner/network";
 import { stopNameKey } from "../stops/sameStop";
 import type { Walking } from "../walking/walking";
 
 const POLES_AT_A_TIME = 500;
 
 /** Finds the changes between poles, by walking distance alone, and which poles are one stop. */
-export async function linkPoles(
-  poles: readonly Pole[],
-  walking: Walking,
-): Promise<Pick<Network, "changeStart" | "changePole" | "changeMetres" | "poleStop">> {
+export async function linkPoles(poles: readonly Pole[], walking: Walking): Promise<Changes> {
   const changeStart = new Int32Array(poles.length + 1);
   const poleStop = new Int32Array(poles.length);
   const changePole: number[] = [];

@@ -2,6 +2,7 @@ import { METRES_PER_DEGREE, parseDay } from "@sorosoro/contract";
 import fc from "fast-check";
 import { Call } from "../../feeds/edition";
 import { buildTimetable } from "../../timetable/buildTimetable";
+import { mergePoles } from "../../timetable/mergePoles";
 
 export const TOWN_DAY = parseDay("2026-06-18");
 const POLES = 14;
@@ -158,5 +159,13 @@ export async function serve({ poles, trips, changeRules }) {
   const servicesOn = (day) =>
     day === TOWN_DAY ? { running: Uint8Array.of(1), holidayUnconfirmed: false } : undefined;
   const editions = [{ feedId: "town", edition, servicesOn }];
-  return { live, timetable: await buildTimetable({ revision: 0, editions, poles, stations: [] }) };
+  return {
+    live,
+    timetable: await buildTimetable({
+      revision: 0,
+      editions,
+      ...(await mergePoles(editions)),
+      stations: [],
+    }),
+  };
 }

@@ -1,0 +1,26 @@
+import { setImmediate as letRequestsRun } from "node:timers/promises";
+import type { LoadedEdition, Pole } from "../feeds/edition";
+
+export interface MergedPoles {
+  poles: readonly Pole[];
+  /** By an edition's own pole: its index in `poles`. */
+  poleNumbers: ReadonlyMap<LoadedEdition, Int32Array>;
+}
+
+/** A pole that several operators or editions list, at one position under one name, counts once. */
+export async function mergePoles(editions: readonly LoadedEdition[]): Promise<MergedPoles> {
+  const poles: Pole[] = [];
+  const poleNumbers = new Map<LoadedEdition, Int32Array>();
+  const known = new Map<string, number>();
+  for (const feed of editions) {
+    const numbers = feed.edition.poles.map((pole) => {
+      const key = `${pole.lat} ${pole.lon} ${pole.names.ja}`;
+      const number = known.get(key) ?? poles.push(pole) - 1;
+      known.set(key, number);
+      return number;
+    });
+    poleNumbers.set(feed, new Int32Array(numbers));
+    await letRequestsRun();
+  }
+  return { poles, poleNumbers };
+}
