@@ -1,5 +1,6 @@
 import { networkInterfaces } from "node:os";
 import { styleText } from "node:util";
+import { renderUnicodeCompact } from "uqr";
 
 function networkAddresses(): string[] {
   return Object.values(networkInterfaces())
@@ -24,7 +25,9 @@ export function greeting(appPort: number, apiPort: number, onSample: boolean): s
   const phone = phoneLinks.length
     ? `${phoneLinks.join(" or ")} in Expo Go, on the same network`
     : "connect this computer to the phone's network, then start again";
+  const qrCode = phoneLinks.length ? renderUnicodeCompact(phoneLinks[0]).split("\n") : [];
   const lines = [
+    ...qrCode,
     styleText("bold", "Sorosoro is running. Ctrl-C ends it."),
     "",
     `Browser   http://localhost:${appPort}`,

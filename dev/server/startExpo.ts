@@ -7,7 +7,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 export interface Expo {
   /** True once it serves the app; false if it ended first. */
   serving: Promise<boolean>;
-  /** Its exit status. In a terminal it reads the keys, so it is the first to hear of Ctrl-C. */
+  /** Gives its exit status. */
   ended: Promise<number>;
   stop(): void;
 }

@@ -8,7 +8,8 @@ const MANIFEST = {
   version,
   private: true,
   type: "module",
-  scripts: { start: "node server.js", data: "node data.js" },
+  // Without `exec`, a SIGTERM to npm would end only the shell between it and the server.
+  scripts: { start: "exec node server.js", data: "node data.js" },
   engines,
 };
 
