@@ -1,6 +1,6 @@
 import { walkMinutes } from "@sorosoro/contract";
 import type { Boarding, Ends, TimeWindow } from "./journey";
-import { BOARD_STRIDE, firstDepartureFrom, type Network, NEVER, type Schedule } from "./network";
+import { DEPARTURE_STRIDE, type Network, NEVER, type Schedule } from "./network";
 
 /** Every way to catch a first bus in the window that `isUseful` lets through, in no order. */
 export function findBoardings(
@@ -15,15 +15,24 @@ export function findBoardings(
     const stop = poleStop[pole];
     const stopMetres = firstWalks.find((nearer) => poleStop[nearer.pole] === stop)!.metres;
     const walk = 60 * walkMinutes(metres, walkSpeedMpm);
-    const board = schedule.boardAt(pole);
-    const first = firstDepartureFrom(board, leaveFrom + walk);
-    for (let at = first; at < board.length && board[at] <= lookUntil; at += BOARD_STRIDE) {
-      const depart = board[at];
-      const call = board[at + 1];
+    const first = schedule.firstDeparture(pole, leaveFrom + walk);
+    const { departures } = schedule;
+    for (let at = first; departures[at] <= lookUntil; at += DEPARTURE_STRIDE) {
+      const depart = departures[at];
+      const call = departures[at + 1];
       if (!patternIsBus[callPattern[call]] || !isUseful(call, depart)) continue;
       const leaveBy = depart - walk;
       const rank = depart > listUntil ? NEVER : Math.max(0, calmFrom - leaveBy);
-      boardings.push({ run: board[at + 2], call, stop, stopMetres, metres, depart, leaveBy, rank });
+      boardings.push({
+        run: departures[at + 2],
+        call,
+        stop,
+        stopMetres,
+        metres,
+        depart,
+        leaveBy,
+        rank,
+      });
     }
   }
   return boardings;

@@ -1,3 +1,4 @@
+import { lengthened } from "./lengthened";
 import { NEVER } from "./network";
 
 const STRIDE = 3;
@@ -14,7 +15,7 @@ export class DeadEnds {
   /** Notes that all from `point` on is being explored, and gives where the unexplored part ends. */
   explore(key: number, point: number, walked: number): number {
     const at = key * STRIDE;
-    if (at >= this.marks.length) this.grow(2 * (at + STRIDE));
+    if (at + STRIDE > this.marks.length) this.marks = lengthened(this.marks, at + STRIDE);
     const { marks } = this;
     const applies = marks[at] === this.generation && marks[at + 2] <= walked;
     const exploredFrom = applies ? marks[at + 1] : NEVER;
@@ -30,11 +31,5 @@ export class DeadEnds {
     if (++this.generation < NEVER) return;
     this.marks.fill(0);
     this.generation = 1;
-  }
-
-  private grow(length: number): void {
-    const marks = new Int32Array(length);
-    marks.set(this.marks);
-    this.marks = marks;
   }
 }

@@ -1,7 +1,7 @@
 import { changeMinutes, MAX_CHANGE_WALK_M, MAX_RIDES, walkMinutes } from "@sorosoro/contract";
-import type { Ends } from "./journey";
+import type { Ends, TimeWindow } from "./journey";
 import { Minimums } from "./minimums";
-import { type Network, NEVER } from "./network";
+import { hoursBetween, type Network, NEVER, type Schedule } from "./network";
 import { PatternSet } from "./patternSet";
 
 /** The least seconds to the door with some number of changes still to come; `NEVER` for no way. */
@@ -49,25 +49,31 @@ export class LowerBounds {
     this.goingThere = new PatternSet(patternCount);
   }
 
-  measure(ends: Ends): void {
+  measure(ends: Ends, schedule: Schedule, { leaveFrom, lookUntil, arriveBy }: TimeWindow): void {
     const { network, goingThere, secondRides } = this;
     const [last, lastButOne, lastButTwo] = this.secondsLeft;
+    const runningUntil = (time: number, patterns: number[]): number[] => {
+      const hours = hoursBetween(leaveFrom, time);
+      return patterns.filter((pattern) => (schedule.hoursOf(pattern) & hours) !== 0);
+    };
     this.clear();
+    const firstBuses = runningUntil(lookUntil, this.findFirstBuses(ends));
+    if (firstBuses.length === 0) return;
     for (let metres = 0; metres <= MAX_CHANGE_WALK_M; metres++) {
       this.changeSeconds[metres] = 60 * changeMinutes(metres, ends.walkSpeedMpm);
     }
-    const firstBuses = this.lookAhead(ends);
+    this.findSecondRides(firstBuses);
 
     for (const { pole, metres } of ends.lastWalks) {
       last.alighted.lower(pole, 60 * walkMinutes(metres, ends.walkSpeedMpm));
     }
     goingThere.setToCallingAt(network, last.alighted.keys());
-    this.rideBack(last, goingThere.sharedWith(goingThere));
+    this.rideBack(last, runningUntil(arriveBy, goingThere.sharedWith(goingThere)));
 
     // A ride with one change to come is the first or the second; one with two is the first.
     this.change(last.waiting, lastButOne.alighted);
     goingThere.setToCallingAt(network, lastButOne.alighted.keys());
-    this.rideBack(lastButOne, goingThere.sharedWith(secondRides));
+    this.rideBack(lastButOne, runningUntil(arriveBy, goingThere.sharedWith(secondRides)));
 
     this.changeFromFirstBuses(lastButOne.waiting, lastButTwo.alighted);
     this.rideBack(lastButTwo, firstBuses);
@@ -92,10 +98,9 @@ export class LowerBounds {
     this.afterOneChange.clear();
   }
 
-  /** Gives the patterns of the first buses, and notes those within one change of them. */
-  private lookAhead({ firstWalks }: Ends): number[] {
-    const { network, firstBuses, afterOneRide, afterOneChange } = this;
-    const { patternStart, patternIsBus, callPattern, callPole, poleCallStart, poleCalls } = network;
+  private findFirstBuses({ firstWalks }: Ends): number[] {
+    const { network, firstBuses } = this;
+    const { patternIsBus, callPattern, poleCallStart, poleCalls } = network;
     for (const { pole } of firstWalks) {
       for (let index = poleCallStart[pole]; index < poleCallStart[pole + 1]; index++) {
         const call = poleCalls[index];
@@ -103,7 +108,12 @@ export class LowerBounds {
         if (patternIsBus[pattern] && network.callBoards[call]) firstBuses.lower(pattern, call);
       }
     }
-    const patterns = Array.from(firstBuses.keys());
+    return Array.from(firstBuses.keys());
+  }
+
+  private findSecondRides(patterns: readonly number[]): void {
+    const { network, firstBuses, afterOneRide, afterOneChange } = this;
+    const { patternStart, callPole } = network;
     for (const pattern of patterns) {
       for (let call = firstBuses.values[pattern] + 1; call < patternStart[pattern + 1]; call++) {
         afterOneRide.lower(callPole[call], 0);
@@ -111,7 +121,6 @@ export class LowerBounds {
     }
     this.change(afterOneRide, afterOneChange);
     this.secondRides.setToCallingAt(network, afterOneChange.keys());
-    return patterns;
   }
 
   private change(from: Minimums, to: Minimums): void {

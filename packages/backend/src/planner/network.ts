@@ -49,27 +49,31 @@ export interface Run {
   vehicle: string | undefined;
 }
 
-/** How many numbers a departure takes on a board: its time, its call and its run. */
-export const BOARD_STRIDE = 3;
+/** How many numbers a departure takes: its time, its call and its run. */
+export const DEPARTURE_STRIDE = 3;
 
 /** When vehicles go, in seconds after one day's midnight. */
 export interface Schedule {
-  runs: readonly Run[];
-  /** Every departure that can be boarded at a pole, earliest first. */
-  boardAt(pole: number): Int32Array;
+  readonly runs: readonly Run[];
+  /** Each pole's departures, earliest first, ending with `NEVER`. Read it after `firstDeparture`. */
+  readonly departures: Int32Array;
+  /** Where in `departures` a pole's first at or after a time is. */
+  firstDeparture(pole: number, time: number): number;
+  /** The `hoursBetween` in which any run of a pattern is under way. */
+  hoursOf(pattern: number): number;
   allowsChange(fromRun: number, fromCall: number, toRun: number, toCall: number): boolean;
 }
 
-/** Where on a board the first departure at or after a time is. */
-export function firstDepartureFrom(board: Int32Array, time: number): number {
-  let low = 0;
-  let high = board.length / BOARD_STRIDE;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (board[middle * BOARD_STRIDE] < time) low = middle + 1;
-    else high = middle;
-  }
-  return low * BOARD_STRIDE;
+/** The hours of a schedule that are told apart. The first and last take in all that lies beyond. */
+export const HOURS = 29;
+
+export function hourOf(time: number): number {
+  return Math.max(0, Math.min(HOURS - 1, (time / 3600) | 0));
+}
+
+/** A bit for each hour that a stretch of time touches. */
+export function hoursBetween(from: number, until: number): number {
+  return ((2 << hourOf(until)) - 1) & -(1 << hourOf(from));
 }
 
 export function callsAt(network: Network, pole: number): Int32Array {

@@ -9,7 +9,7 @@ import { DeadEnds } from "./deadEnds";
 import type { Boarding, Ends, Journey, Ride } from "./journey";
 import type { LowerBounds } from "./lowerBounds";
 import { Minimums } from "./minimums";
-import { BOARD_STRIDE, firstDepartureFrom, type Network, NEVER, type Schedule } from "./network";
+import { DEPARTURE_STRIDE, type Network, NEVER, type Schedule } from "./network";
 
 const MOST_WALKED_M = 2 * MAX_END_WALK_M + (MAX_RIDES - 1) * MAX_CHANGE_WALK_M;
 
@@ -35,7 +35,7 @@ export class OnwardSearch {
   private changes = 0;
   private arriveBy = 0;
   private maxWalked = 0;
-  private tightens: "arriveBy" | "maxWalked" = "arriveBy";
+  private aim: "soonest" | "leastWalking" | "any" = "soonest";
   private best: Journey | undefined;
 
   /** By the changes still to come: the ride being tried, and what has been explored. */
@@ -68,17 +68,23 @@ export class OnwardSearch {
 
   /** The journey that reaches the door soonest, if any does by `arriveBy`. */
   soonest(boarding: Boarding, changes: number, arriveBy: number): Journey | undefined {
-    const longest = Math.min(60 * HORIZON_MIN, changes > 0 ? this.directSeconds - 1 : NEVER);
-    this.tightens = "arriveBy";
-    const latest = Math.min(arriveBy, boarding.leaveBy + longest);
-    const journey = this.search(boarding, changes, latest, this.directMetres - 1);
-    return journey && (changes === 0 || this.beatsWalking(journey)) ? journey : undefined;
+    this.aim = "soonest";
+    const journey = this.searchWithinRules(boarding, changes, arriveBy);
+    return journey && this.beatsWalking(journey) ? journey : undefined;
+  }
+
+  /** Whether `soonest` would find a journey. */
+  reaches(boarding: Boarding, changes: number, arriveBy: number): boolean {
+    this.aim = "any";
+    const journey = this.searchWithinRules(boarding, changes, arriveBy);
+    if (!journey) return false;
+    return this.beatsWalking(journey) || this.soonest(boarding, changes, arriveBy) !== undefined;
   }
 
   /** Of the journeys that start and arrive as this one does, the one with least walking. */
   leastWalking(journey: Journey): Journey {
     const { boarding, rides, arrive, walkedMetres } = journey;
-    this.tightens = "maxWalked";
+    this.aim = "leastWalking";
     return this.search(boarding, rides.length - 1, arrive, walkedMetres - 1) ?? journey;
   }
 
@@ -89,7 +95,8 @@ export class OnwardSearch {
     this.directSeconds = Math.min(NEVER, 60 * walkMinutes(metres, walkSpeedMpm));
   }
 
-  private beatsWalking({ arrive, boarding }: Journey): boolean {
+  private beatsWalking({ arrive, boarding, rides }: Journey): boolean {
+    if (rides.length === 1) return true;
     const { directWalk, walkSpeedMpm } = this.ends;
     const seconds = arrive - boarding.leaveBy;
     if (seconds < 60 * walkMinutes(directWalk.atLeastMetres, walkSpeedMpm)) return true;
@@ -103,6 +110,16 @@ export class OnwardSearch {
       rides.forget();
       alightings.forget();
     }
+  }
+
+  private searchWithinRules(
+    boarding: Boarding,
+    changes: number,
+    arriveBy: number,
+  ): Journey | undefined {
+    const longest = Math.min(60 * HORIZON_MIN, changes > 0 ? this.directSeconds - 1 : NEVER);
+    const latest = Math.min(arriveBy, boarding.leaveBy + longest);
+    return this.search(boarding, changes, latest, this.directMetres - 1);
   }
 
   private search(
@@ -133,7 +150,7 @@ export class OnwardSearch {
     const mostToCome = changesLeft * MAX_CHANGE_WALK_M + MAX_END_WALK_M;
     const matters =
       changesLeft === this.changes ||
-      this.tightens === "maxWalked" ||
+      this.aim === "leastWalking" ||
       walked + mostToCome > this.maxWalked;
     return matters ? walked : 0;
   }
@@ -204,15 +221,16 @@ export class OnwardSearch {
       : this.stages[changesLeft].waits.explore(pole, ready, counted);
     if (ready >= exploredFrom) return;
 
-    const board = this.schedule.boardAt(pole);
+    const first = this.schedule.firstDeparture(pole, ready);
+    const { departures } = this.schedule;
     const fromPole = this.bounds.secondsLeft[changesLeft].waiting.values[pole];
     const fromCall = this.bounds.secondsLeft[changesLeft].leaving;
     const came = this.stages[changesLeft + 1].ride;
-    for (let at = firstDepartureFrom(board, ready); at < board.length; at += BOARD_STRIDE) {
-      const depart = board[at];
-      if (depart >= exploredFrom || depart + fromPole > this.arriveBy) return;
-      const call = board[at + 1];
-      const run = board[at + 2];
+    for (let at = first; departures[at] < exploredFrom; at += DEPARTURE_STRIDE) {
+      const depart = departures[at];
+      if (depart + fromPole > this.arriveBy) return;
+      const call = departures[at + 1];
+      const run = departures[at + 2];
       if (depart + fromCall[call] > this.arriveBy) continue;
       if (ruled && !this.schedule.allowsChange(came.run, came.alight, run, call)) continue;
       this.ride(changesLeft, run, call, walk, walked);
@@ -227,7 +245,7 @@ export class OnwardSearch {
     const rides: Ride[] = [];
     for (let left = this.changes; left >= 0; left--) rides.push({ ...this.stages[left].ride });
     this.best = { boarding: this.boarding, rides, lastWalkMetres, walkedMetres, arrive };
-    if (this.tightens === "arriveBy") this.arriveBy = arrive - 1;
-    else this.maxWalked = walkedMetres - 1;
+    if (this.aim === "leastWalking") this.maxWalked = walkedMetres - 1;
+    else this.arriveBy = this.aim === "soonest" ? arrive - 1 : -NEVER;
   }
 }

@@ -10,7 +10,7 @@ import {
   scheduledArrival,
   scheduledDeparture,
   type TimedRun,
-  tripCallOf,
+  tripAt,
 } from "../timetable/timedRun";
 
 /** A run between two of the network's calls. */
@@ -37,11 +37,11 @@ export function poleAt({ course, trips }: TimedRun, call: number): Pole {
 /** What the vehicle shows as it stands at a call. */
 export function signsAt(run: TimedRun, call: number): StopTimetable["lines"][number] {
   const { lines, headsigns, operators } = run.course.feed.edition;
-  const { pattern, position } = tripCallOf(run, call);
+  const { pattern, firstCall } = tripAt(run, call);
   const line = lines[pattern.line];
   return {
     lineNames: line.names,
-    headsignNames: headsigns[pattern.headsigns[position]],
+    headsignNames: headsigns[pattern.headsigns[call - firstCall]],
     operatorNames: operators[line.operator].names,
   };
 }
@@ -71,13 +71,13 @@ export function stoppingCalls(ride: TimedRide): number[] {
 
 export function liveOf({ schedule, run, board, alight }: TimedRide): LiveRide | undefined {
   if (!run.trips.some(({ live }) => live)) return undefined;
-  const from = tripCallOf(run, board);
-  const delay = from.live?.calls[from.position].departureDelay;
-  const arrival = scheduledArrival(tripCallOf(run, alight));
+  const from = tripAt(run, board);
+  const delay = from.live?.calls[board - from.firstCall].departureDelay;
+  const arrival = scheduledArrival(tripAt(run, alight), alight);
   if (delay === undefined && arrivalAt(run, alight) === arrival) return undefined;
   return {
-    depart: schedule.format(scheduledDeparture(from) + (delay ?? 0)),
-    scheduledDepart: schedule.format(scheduledDeparture(from)),
+    depart: schedule.format(scheduledDeparture(from, board) + (delay ?? 0)),
+    scheduledDepart: schedule.format(scheduledDeparture(from, board)),
     scheduledArrive: schedule.format(arrival),
   };
 }

@@ -60,13 +60,13 @@ function optionsOf(
   surroundings: Surroundings,
   schedule: DaySchedule,
   window: SearchWindow,
-  { listed, found }: Plan,
+  listed: readonly Journey[],
 ): RouteOption[] {
   const write = optionWriter(surroundings, schedule, schedule.instantOf(window.now));
   const latest = latestLeaveBy(listed);
   const isLast = (journey: Journey): boolean =>
     journey.boarding.leaveBy === latest &&
-    (surroundings.search.lastBus || isLastWay(surroundings, { schedule, journey }, found));
+    (surroundings.search.lastBus || isLastWay(surroundings, { schedule, journey }, listed));
   return listed
     .map((journey) => (isLast(journey) ? { ...write(journey), isLast: true } : write(journey)))
     .sort(window.goal === "earliestArrival" ? byEarliestArrival : byLatestStart);
@@ -87,7 +87,7 @@ export function findRoutes(
     coverage: "ok",
     serverTime: formatInstant(now),
     stops: plan.stops.map((walk) => describeStop(timetable, walk, search.language)),
-    options: optionsOf(surroundings, schedule, window, plan),
+    options: optionsOf(surroundings, schedule, window, plan.listed),
     walk: walkAllTheWay(surroundings),
   };
   if (reply.options.length > 0) return reply;

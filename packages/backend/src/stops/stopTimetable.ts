@@ -1,7 +1,7 @@
 import { formatDay, type StopTimetable } from "@sorosoro/contract";
 import type { Network } from "../planner/network";
 import { poleAt, signsAt, type TimedRide } from "../rides/timedRide";
-import { scheduledDeparture, tripCallOf } from "../timetable/timedRun";
+import { scheduledDeparture } from "../timetable/timedRun";
 import { departuresBeside } from "./samePole";
 
 /** The scheduled departures of a ride's service day, at the pole where it is boarded. */
@@ -12,7 +12,7 @@ export function stopTimetable(network: Network, ride: TimedRide): StopTimetable 
 
   const departures = departuresBeside(network, ride)
     .filter(({ run }) => run.serviceDay === serviceDay)
-    .map((one) => ({ ...one, time: scheduledDeparture(tripCallOf(one.run, one.board)) }))
+    .map((one) => ({ ...one, time: scheduledDeparture(one.run.trips[0], one.board) }))
     .sort((a, b) => a.time - b.time)
     .map(({ run, board, alight, time }) => {
       const signs = signsAt(run, board);

@@ -1,5 +1,11 @@
 import type { ChangeRule } from "../feeds/edition";
-import type { TripCall } from "./timedRun";
+import type { DatedTrip } from "./timedRun";
+
+/** One side of a change. */
+interface TripCall {
+  trip: DatedTrip;
+  call: number;
+}
 
 export function isRestriction({ forbidden, minSeconds }: ChangeRule): boolean {
   return forbidden || minSeconds > 0;
@@ -12,11 +18,11 @@ function specificity({ fromLine, toLine, fromTripId, toTripId }: ChangeRule): nu
   return 3 * given(fromTripId, toTripId) + given(fromLine, toLine);
 }
 
-function fits(call: TripCall, pole: number, line?: number, tripId?: string): boolean {
+function fits({ trip, call }: TripCall, pole: number, line?: number, tripId?: string): boolean {
   return (
-    call.pattern.poles[call.position] === pole &&
-    (line === undefined || line === call.pattern.line) &&
-    (tripId === undefined || tripId === call.tripId)
+    trip.pattern.poles[call - trip.firstCall] === pole &&
+    (line === undefined || line === trip.pattern.line) &&
+    (tripId === undefined || tripId === trip.tripId)
   );
 }
 

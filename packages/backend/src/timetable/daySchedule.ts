@@ -1,18 +1,18 @@
 import { type Day, formatInstant, type Instant, startOfDay } from "@sorosoro/contract";
 import type { LoadedEdition } from "../feeds/edition";
-import { BOARD_STRIDE, callsAt, type Schedule } from "../planner/network";
+import { callsAt, HOURS, hoursBetween, type Schedule } from "../planner/network";
 import { type LiveTimes, NO_LIVE_TIMES } from "../realtime/liveTimes";
 import { rulesAllow } from "./changeRules";
+import { type Departure, DepartureBoards } from "./departureBoards";
 import type { JoinedFeeds } from "./joinFeeds";
 import {
   arrivalAt,
   DAY_S,
   departureAt,
   runsOf,
-  SCHEDULE_END_S,
   type ServiceDay,
   type TimedRun,
-  tripCallOf,
+  tripAt,
 } from "./timedRun";
 
 /** A trip may run into the second day after its own, and tomorrow's may start just after midnight. */
@@ -20,7 +20,9 @@ const SERVICE_DAY_OFFSETS = [-2, -1, 0, 1];
 
 /** Roughly what each takes in memory. */
 const RUN_BYTES = 300;
-const BOARD_BYTES = 200;
+const TEXT_BYTES = 100;
+/** Set beside a pattern's hours once they are known, since it may have none. */
+const HOURS_KNOWN = 1 << HOURS;
 
 /**
  * What runs around one day, with live times applied. Runs and boards are worked out when a search
@@ -29,24 +31,38 @@ const BOARD_BYTES = 200;
 export class DaySchedule implements Schedule {
   readonly runs: TimedRun[] = [];
   live: LiveTimes = NO_LIVE_TIMES;
-  bytes = 0;
 
   private readonly serviceDays = new Map<LoadedEdition, ServiceDay[]>();
   /** By pattern: its runs are `runs[first]` up to `runs[end]`. */
   private readonly spans = new Map<number, { first: number; end: number }>();
-  private readonly boards = new Map<number, Int32Array>();
+  private readonly hours: Int32Array;
+  private readonly boards: DepartureBoards;
+  private readonly texts = new Map<number, string>();
 
   constructor(
     private readonly feeds: JoinedFeeds,
     readonly day: Day,
-  ) {}
+  ) {
+    this.hours = new Int32Array(feeds.courses.length);
+    this.boards = new DepartureBoards(feeds.poles.length, (pole) => this.departuresAt(pole));
+  }
+
+  get departures(): Int32Array {
+    return this.boards.numbers;
+  }
+
+  get bytes(): number {
+    return this.departures.byteLength + this.runs.length * RUN_BYTES + this.texts.size * TEXT_BYTES;
+  }
 
   instantOf(seconds: number): Instant {
     return startOfDay(this.day) + 1000 * seconds;
   }
 
   format(seconds: number): string {
-    return formatInstant(this.instantOf(seconds));
+    let text = this.texts.get(seconds);
+    if (!text) this.texts.set(seconds, (text = formatInstant(this.instantOf(seconds))));
+    return text;
   }
 
   /** Every run of the pattern that a call belongs to. */
@@ -55,8 +71,13 @@ export class DaySchedule implements Schedule {
     return this.runs.slice(first, end);
   }
 
-  boardAt(pole: number): Int32Array {
-    return this.boards.get(pole) ?? this.postBoard(pole);
+  firstDeparture(pole: number, time: number): number {
+    return this.boards.firstFrom(pole, time);
+  }
+
+  hoursOf(pattern: number): number {
+    if (this.hours[pattern] === 0) this.spanOf(pattern);
+    return this.hours[pattern];
   }
 
   allowsChange(fromRun: number, fromCall: number, toRun: number, toCall: number): boolean {
@@ -65,8 +86,8 @@ export class DaySchedule implements Schedule {
     if (from.course.feed !== to.course.feed) return true;
     return rulesAllow(
       from.course.feed.edition.changeRules,
-      tripCallOf(from, fromCall),
-      tripCallOf(to, toCall),
+      { trip: tripAt(from, fromCall), call: fromCall },
+      { trip: tripAt(to, toCall), call: toCall },
       departureAt(to, toCall) - arrivalAt(from, fromCall),
     );
   }
@@ -77,17 +98,13 @@ export class DaySchedule implements Schedule {
     if (live === before) return;
     this.live = live;
     const { courses, network } = this.feeds;
+    const { patternStart } = network;
     for (const [pattern, { first }] of this.spans) {
       const { patterns } = courses[pattern];
       if (patterns.every((one) => live.trips.get(one) === before.trips.get(one))) continue;
-      this.timeRuns(pattern).forEach((run, index) => (this.runs[first + index] = run));
-      for (
-        let call = network.patternStart[pattern];
-        call < network.patternStart[pattern + 1];
-        call++
-      ) {
-        this.takeDownBoard(network.callPole[call]);
-      }
+      this.timeRuns(pattern, first);
+      const calls = network.callPole.subarray(patternStart[pattern], patternStart[pattern + 1]);
+      for (const pole of calls) this.boards.outdate(pole);
     }
   }
 
@@ -102,49 +119,41 @@ export class DaySchedule implements Schedule {
     return days;
   }
 
-  private timeRuns(pattern: number): TimedRun[] {
+  /** Writes a pattern's runs from `first` on, and gives where they end. */
+  private timeRuns(pattern: number, first: number): number {
     const course = this.feeds.courses[pattern];
-    const firstCall = this.feeds.network.patternStart[pattern];
-    return this.serviceDaysOf(course.feed).flatMap((serviceDay) =>
-      runsOf(course, firstCall, serviceDay, this.live),
-    );
+    const { patternStart } = this.feeds.network;
+    let end = first;
+    let hours = HOURS_KNOWN;
+    for (const serviceDay of this.serviceDaysOf(course.feed)) {
+      for (const run of runsOf(course, patternStart[pattern], serviceDay, this.live)) {
+        this.runs[end++] = run;
+        hours |= hoursBetween(run.earliest, run.latest);
+      }
+    }
+    this.hours[pattern] = hours;
+    return end;
   }
 
   private spanOf(pattern: number): { first: number; end: number } {
     let span = this.spans.get(pattern);
     if (!span) {
-      const runs = this.timeRuns(pattern);
-      span = { first: this.runs.length, end: this.runs.length + runs.length };
-      for (const run of runs) this.runs.push(run);
-      this.spans.set(pattern, span);
-      this.bytes += (runs.length + 1) * RUN_BYTES;
+      const first = this.runs.length;
+      this.spans.set(pattern, (span = { first, end: this.timeRuns(pattern, first) }));
     }
     return span;
   }
 
-  private postBoard(pole: number): Int32Array {
+  private departuresAt(pole: number): Departure[] {
     const { network } = this.feeds;
-    const departures: [time: number, call: number, run: number][] = [];
+    const departures: Departure[] = [];
     for (const call of callsAt(network, pole)) {
       if (!network.callBoards[call]) continue;
       const { first, end } = this.spanOf(network.callPattern[call]);
       for (let run = first; run < end; run++) {
-        const time = departureAt(this.runs[run], call);
-        if (time >= 0 && time <= SCHEDULE_END_S) departures.push([time, call, run]);
+        departures.push([departureAt(this.runs[run], call), call, run]);
       }
     }
-    const board = new Int32Array(departures.length * BOARD_STRIDE);
-    departures
-      .sort((a, b) => a[0] - b[0])
-      .forEach((departure, index) => board.set(departure, index * BOARD_STRIDE));
-    this.boards.set(pole, board);
-    this.bytes += BOARD_BYTES + board.byteLength;
-    return board;
-  }
-
-  private takeDownBoard(pole: number): void {
-    const board = this.boards.get(pole);
-    if (board) this.bytes -= BOARD_BYTES + board.byteLength;
-    this.boards.delete(pole);
+    return departures;
   }
 }

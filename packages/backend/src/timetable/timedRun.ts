@@ -19,11 +19,6 @@ export interface DatedTrip extends Trip {
   live: LiveTrip | undefined;
 }
 
-export interface TripCall extends DatedTrip {
-  /** An index into the pattern's calls. */
-  position: number;
-}
-
 export interface TimedRun extends Run {
   course: Course;
   serviceDay: Day;
@@ -31,6 +26,9 @@ export interface TimedRun extends Run {
   trips: DatedTrip[];
   /** Read as `arrivals` is. */
   departures: Int32Array;
+  /** All its times lie between these. */
+  earliest: number;
+  latest: number;
 }
 
 export function arrivalAt({ start, row, arrivals }: TimedRun, call: number): number {
@@ -41,24 +39,36 @@ export function departureAt({ start, row, departures }: TimedRun, call: number):
   return start + departures[row + call];
 }
 
-export function tripCallOf({ trips }: TimedRun, call: number): TripCall {
-  const trip = trips.findLast(({ firstCall }) => firstCall <= call)!;
-  return { ...trip, position: call - trip.firstCall };
+export function tripAt({ trips }: TimedRun, call: number): DatedTrip {
+  let part = trips.length - 1;
+  while (trips[part].firstCall > call) part--;
+  return trips[part];
 }
 
-export function scheduledArrival({ pattern, trip, start, position }: TripCall): number {
-  return start + pattern.arrivals[pattern.timings[trip] * pattern.poles.length + position];
+function rowOf({ pattern, trip, firstCall }: DatedTrip): number {
+  return pattern.timings[trip] * pattern.poles.length - firstCall;
 }
 
-export function scheduledDeparture({ pattern, trip, start, position }: TripCall): number {
-  return start + pattern.departures[pattern.timings[trip] * pattern.poles.length + position];
+export function scheduledArrival(trip: DatedTrip, call: number): number {
+  return trip.start + trip.pattern.arrivals[rowOf(trip) + call];
 }
 
-type Times = Pick<TimedRun, "start" | "row" | "arrivals" | "departures">;
+export function scheduledDeparture(trip: DatedTrip, call: number): number {
+  return trip.start + trip.pattern.departures[rowOf(trip) + call];
+}
 
-function storedTimes({ pattern, trip, start, firstCall }: DatedTrip): Times {
-  const row = pattern.timings[trip] * pattern.poles.length - firstCall;
-  return { start, row, arrivals: pattern.arrivals, departures: pattern.departures };
+type Times = Pick<TimedRun, "start" | "row" | "arrivals" | "departures" | "earliest" | "latest">;
+
+function storedTimes(trip: DatedTrip): Times {
+  const { pattern, start, firstCall } = trip;
+  return {
+    start,
+    row: rowOf(trip),
+    arrivals: pattern.arrivals,
+    departures: pattern.departures,
+    earliest: scheduledDeparture(trip, firstCall),
+    latest: scheduledArrival(trip, firstCall + pattern.poles.length - 1),
+  };
 }
 
 /**
@@ -70,9 +80,9 @@ function safeTimes(trips: readonly DatedTrip[]): Times {
   const departures: number[] = [];
   let expected = -NEVER;
   for (const trip of trips) {
-    const carriedDelay = Math.max(0, expected - scheduledDeparture({ ...trip, position: 0 }));
+    const carriedDelay = Math.max(0, expected - scheduledDeparture(trip, trip.firstCall));
     for (let position = 0; position < trip.pattern.poles.length; position++) {
-      const call = { ...trip, position };
+      const call = trip.firstCall + position;
       const { arrivalDelay, departureDelay, skipped } = trip.live?.calls[position] ?? {};
       if (skipped || trip.live?.cancelled) {
         arrivals.push(NEVER);
@@ -80,18 +90,20 @@ function safeTimes(trips: readonly DatedTrip[]): Times {
         continue;
       }
       const lateBy = Math.max(0, arrivalDelay ?? departureDelay ?? carriedDelay);
-      expected = Math.max(expected, scheduledArrival(call) + lateBy);
+      expected = Math.max(expected, scheduledArrival(trip, call) + lateBy);
       arrivals.push(expected);
-      departures.push(scheduledDeparture(call) + Math.min(0, departureDelay ?? 0));
-      expected = Math.max(expected, scheduledDeparture(call) + (departureDelay ?? 0));
+      departures.push(scheduledDeparture(trip, call) + Math.min(0, departureDelay ?? 0));
+      expected = Math.max(expected, scheduledDeparture(trip, call) + (departureDelay ?? 0));
     }
     if (trip.live?.cancelled) expected = NEVER;
   }
   return {
     start: 0,
-    row: -trips[0].firstCall,
+    row: 0 - trips[0].firstCall,
     arrivals: new Int32Array(arrivals),
     departures: new Int32Array(departures),
+    earliest: Math.min(...departures),
+    latest: expected,
   };
 }
 
@@ -130,7 +142,7 @@ export function runsOf(
     });
     const [first] = trips;
     const block = first.pattern.blocks?.[first.trip] ?? -1;
-    const { start, row, arrivals, departures } =
+    const { start, row, arrivals, departures, earliest, latest } =
       trips.length === 1 && !first.live ? storedTimes(first) : safeTimes(trips);
     const vehicle = block < 0 ? undefined : `${block} ${course.feed.feedId}`;
     return {
@@ -138,6 +150,8 @@ export function runsOf(
       row,
       arrivals,
       departures,
+      earliest,
+      latest,
       vehicle,
       course,
       serviceDay: day,

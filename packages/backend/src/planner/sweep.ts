@@ -1,0 +1,83 @@
+import { byChoice } from "./boardings";
+import type { Boarding, Journey, TimeWindow } from "./journey";
+import type { OnwardSearch } from "./onwardSearch";
+
+/** Whoever leaves at or before `leaveBy` must arrive by `arriveBy` to be worth a change. */
+interface Hurdle {
+  leaveBy: number;
+  arriveBy: number;
+}
+
+function byLeaveBy(a: Hurdle, b: Hurdle): number {
+  return a.leaveBy - b.leaveBy;
+}
+
+/** What a journey asks of those with this many changes. Every direct bus is listed. */
+function hurdlesSetBy(
+  { boarding: { leaveBy }, rides, arrive }: Journey,
+  changes: number,
+): Hurdle[] {
+  if (changes === 0 || rides.length > changes + 1) return [];
+  if (rides.length <= changes) return [{ leaveBy, arriveBy: arrive - 1 }];
+  // Another bus with the same `leaveBy` may tie, and win by less walking.
+  return [
+    { leaveBy: leaveBy - 1, arriveBy: arrive - 1 },
+    { leaveBy, arriveBy: arrive },
+  ];
+}
+
+/** Collects one journey for each first bus and number of rides. */
+export class Sweep {
+  readonly found: Journey[] = [];
+
+  /** `boardings` come latest `leaveBy` first. */
+  constructor(
+    private readonly search: OnwardSearch,
+    private readonly boardings: readonly Boarding[],
+    private readonly window: TimeWindow,
+  ) {}
+
+  /**
+   * Goes through some of the boardings, latest first, so that a journey with changes is only looked
+   * for where it would beat all that leave later.
+   */
+  over(boardings: readonly Boarding[], changes: number, latestArrival: number): void {
+    const { found } = this;
+    const hurdles = found.flatMap((journey) => hurdlesSetBy(journey, changes)).sort(byLeaveBy);
+    const busesDone = new Set(
+      found.filter(({ rides }) => rides.length === changes + 1).map(({ boarding }) => boarding.run),
+    );
+    let arriveBy = latestArrival;
+
+    for (const boarding of boardings) {
+      while (hurdles.length > 0 && hurdles[hurdles.length - 1].leaveBy >= boarding.leaveBy) {
+        arriveBy = Math.min(arriveBy, hurdles.pop()!.arriveBy);
+      }
+      if (arriveBy < this.window.arriveFrom) return;
+      const lead = !busesDone.has(boarding.run) && this.search.soonest(boarding, changes, arriveBy);
+      if (!lead) continue;
+
+      const journey = this.boardBest(lead);
+      found.push(journey);
+      busesDone.add(boarding.run);
+      hurdles.push(...hurdlesSetBy(journey, changes));
+      hurdles.sort(byLeaveBy);
+    }
+  }
+
+  /** Given one journey on a first bus, the one that boards that bus at the right pole. */
+  private boardBest(lead: Journey): Journey {
+    const changes = lead.rides.length - 1;
+    const sameBus = this.boardings.filter(({ run }) => run === lead.boarding.run);
+    let best: Journey | undefined;
+    for (const boarding of sameBus.sort(byChoice)) {
+      if (best && boarding.rank > best.boarding.rank) break;
+      const toMatch = boarding.rank === lead.boarding.rank ? lead.arrive : this.window.arriveBy;
+      const arriveBy = best ? best.arrive - 1 : toMatch;
+      const journey =
+        boarding === lead.boarding ? lead : this.search.soonest(boarding, changes, arriveBy);
+      if (journey && journey.arrive <= arriveBy) best = journey;
+    }
+    return best ?? lead;
+  }
+}
