@@ -3,6 +3,7 @@ import { type Bounds, contains } from "../bounds";
 import { NONE } from "../sortedNumbers";
 import { cmToEnd, type Snap, snapsWithin } from "./snap";
 import { acrossBorder, type Junction, JunctionKind, type StreetTiles } from "./streetTile";
+import { positionOf, tileKeyAt } from "./tileGrid";
 import { StreetKind } from "./tileStreets";
 import { Visits } from "./visits";
 
@@ -91,6 +92,9 @@ export function nearestStreet(
   maxMetres: number,
 ): Snap | undefined {
   if (!bounds.some((covered) => contains(covered, point))) return undefined;
+  const { x, y } = positionOf(point);
+  if (!tiles.has(tileKeyAt(x, y))) return undefined;
+
   let onIslet: Snap | undefined;
   for (const metres of [FIRST_LOOK_M, maxMetres]) {
     const snaps = snapsWithin(tiles, point, metres).sort((a, b) => rankCm(a) - rankCm(b));

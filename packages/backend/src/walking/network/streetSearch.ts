@@ -24,7 +24,7 @@ export interface Way {
   from: Snap;
   to: Snap;
   cm: number;
-  /** The points are nearer to each other than one is to its street, so it goes straight there. */
+  /** It uses no street, as between the bays of a bus terminal. */
   isDirect: boolean;
   /** Where it turns into the last stretch. Absent if it keeps to one stretch. */
   last: Arrival | undefined;
@@ -34,7 +34,11 @@ export interface Way {
 
 /** Keeps the straight line shorter than any street, though a degree's width varies by tile. */
 const STRAIGHT_LINE_SHARE = 0.995;
+/** Within the error of a phone's fix or a feed's position, whichever street each is nearer to. */
+const SAME_PLACE_CM = 25_00;
 const RING_CM = 1024;
+/** A few milliseconds' work. Looking for a way to an island would otherwise try a whole city. */
+const MOST_ARRIVALS_TOWARD_GOAL = 20_000;
 
 function cmApart(from: Position, to: Position, { cmEastward }: StreetTile): number {
   const east = (to.x - from.x) * cmEastward;
@@ -51,7 +55,7 @@ function leastCmToGoal(from: Position, goal: Snap): number {
  * Ask it for its ways before starting another (see `Visits`). The ways stay good.
  */
 export class StreetSearch {
-  /** The least that a way to the goal could be, through streets that aren't in memory. */
+  /** The least that a way to the goal could be, through streets that it didn't search. */
   unknownCm = Infinity;
   private readonly arrivals = new Visits<Arrival>();
   /**
@@ -73,7 +77,12 @@ export class StreetSearch {
       this.arrive(from.tile, from.tile.junctionAt[end], cmToEnd(from, end), end, undefined);
     }
     for (; this.ring < this.rings.length; this.ring++) {
-      if (this.innermostCm + this.ring * RING_CM > this.maxCm) break;
+      const reachedCm = this.innermostCm + this.ring * RING_CM;
+      if (reachedCm > this.maxCm) break;
+      if (goal && this.arrivals.list.length > MOST_ARRIVALS_TOWARD_GOAL) {
+        this.unknownCm = Math.min(this.unknownCm, reachedCm);
+        break;
+      }
       const waiting = this.rings[this.ring];
       if (!waiting) continue;
       for (const arrival of waiting) {
@@ -85,7 +94,7 @@ export class StreetSearch {
   wayTo(to: Snap): Way | undefined {
     const { from } = this;
     const apartCm = Math.round(cmApart(from, to, to.tile));
-    const isDirect = apartCm <= Math.max(from.offCm, to.offCm);
+    const isDirect = apartCm <= Math.max(SAME_PLACE_CM, from.offCm + to.offCm);
     let cm = isDirect ? apartCm : Infinity;
     if (to.tile === from.tile && to.stretch === from.stretch) {
       cm = Math.min(cm, from.offCm + Math.abs(to.alongCm - from.alongCm) + to.offCm);

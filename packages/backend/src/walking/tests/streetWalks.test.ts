@@ -72,7 +72,7 @@ describe("a river", () => {
   ])("can be crossed past %s: %s", async (tags, isOpen) => {
     for (const crossing of [["0,0 0,50 0,100"], ["0,0 0,50", "0,100 0,50"]]) {
       await add({ ways: [...BANKS, BRIDGE, ...crossing], nodes: [`${tags}: 0,50`] });
-      expect(await walk([0, 40], [0, 60])).toBe(isOpen ? "20 m" : "1180 m");
+      expect(await walk([0, 30], [0, 70])).toBe(isOpen ? "40 m" : "1160 m");
     }
   });
 });
@@ -100,6 +100,17 @@ describe("joining the streets", () => {
     expect(walking.polesNearPole(0, 500).map(({ metres }) => metres)).toEqual([0, 0, 10]);
     expect(decodePolyline(walking.pathBetweenPoles(0, 2))).toHaveLength(2);
     expect(walking.polesNear(at(50, -30), 0).pathTo(1)).toBeDefined();
+  });
+
+  it("crosses a terminal whose bays are nearest to different streets", async () => {
+    await add({ ways: grid(0, 0, 800, 800, 200) });
+    expect(await walk([60, 100], [140, 100])).toBe("80 m");
+  });
+
+  it("has a rider within a few steps of a pole at it, though another street is nearer", async () => {
+    await add({ ways: ["100,100 900,100 900,120 100,120"] });
+    expect(await walk([200, 120], [200, 100])).toBe("20 m");
+    expect(await walk([220, 120], [200, 100])).toBe("1400 m");
   });
 
   it.each([
@@ -185,6 +196,12 @@ describe("where street data doesn't cover both ends", () => {
       metres: 13_000,
       alongStreets: false,
     });
+  });
+
+  it("estimates a walk that a whole city's streets would have to be tried for", async () => {
+    await add({ ways: [...grid(0, 0, 1500, 1500, 10), ...grid(0, -1000, 800, -200)] });
+    const [, metres] = /^about (\d+) m$/.exec(await walk([700, 0], [700, -200]));
+    expect(Number(metres)).toBeGreaterThan(3000);
   });
 
   it("estimates anywhere else on Earth", async () => {

@@ -32,10 +32,9 @@ export async function streetsDatabase() {
   };
 }
 
-/** Streets every 100 m, both ways. */
-export function grid(west, south, east, north) {
+export function grid(west, south, east, north, block = 100) {
   const steps = (from, to) =>
-    Array.from({ length: (to - from) / 100 + 1 }, (_, i) => from + 100 * i);
+    Array.from({ length: (to - from) / block + 1 }, (_, i) => from + block * i);
   return [
     ...steps(west, east).map((x) =>
       steps(south, north)
