@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
 
 /**
  * A publisher's web server on loopback. `files` holds, by path and query, text or bytes, a value to
@@ -8,10 +9,10 @@ import { createServer } from "node:http";
  */
 export async function startPublisher() {
   const files = new Map();
-  const requests = [];
+  const requests: { path?: string; at: number; status: number }[] = [];
   const server = createServer((request, response) => {
     const file = files.get(request.url) ?? 404;
-    const entry = { path: request.url, at: performance.now(), status: undefined };
+    const entry = { path: request.url, at: performance.now(), status: 0 };
     requests.push(entry);
     if (typeof file === "function") return file(request, response);
 
@@ -24,7 +25,7 @@ export async function startPublisher() {
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     files,
     requests,
     async stop() {

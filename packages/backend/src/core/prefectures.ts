@@ -1,5 +1,5 @@
 import { type Names, type Point, straightMetres } from "@sorosoro/contract";
-import PREFECTURES from "./prefectures.json";
+import PREFECTURES from "./prefectures.json" with { type: "json" };
 
 // Each prefecture, in the order of its JIS X 0401 code, with the rough positions of enough of its
 // towns that the nearest one tells which side of a border a place is on.

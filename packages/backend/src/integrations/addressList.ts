@@ -6,6 +6,7 @@ import { parsePrefecture } from "../core/prefectures";
 import { readCsv } from "../core/readCsv";
 import { type Catalogue, type ListedFeed, plainText } from "./catalogue";
 import { openLicence } from "./licences";
+import { ODPT_ASSOCIATION } from "./odpt";
 
 /** By column, in lower case. A blank cell is absent. */
 type Row = Partial<Record<string, string>>;
@@ -58,6 +59,7 @@ function listedFeed(listId: string, key: string, rows: Row[]): ListedFeed {
     credit: {
       title: { ja: label?.replace(/^(\[ODPT]|\(HODaP\))\s*/, "") ?? withoutSecrets(url) },
       publisher: feed_publisher_name === undefined ? undefined : { ja: feed_publisher_name },
+      distributor: label?.startsWith("[ODPT]") ? ODPT_ASSOCIATION : undefined,
       licence: openLicence(license_name),
     },
     prefecture: parsePrefecture(prefcode),

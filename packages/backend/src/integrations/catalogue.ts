@@ -8,6 +8,8 @@ import type { Licence } from "./licences";
 export interface FeedCredit {
   title?: Names;
   publisher?: Names;
+  /** Credited beside the publisher. */
+  distributor?: string;
   licence?: Licence;
   url?: string;
 }

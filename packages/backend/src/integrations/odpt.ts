@@ -10,6 +10,7 @@ import {
 import { openLicence } from "./licences";
 
 const ID = "odpt";
+export const ODPT_ASSOCIATION = "公共交通オープンデータ協議会 (ODPT)";
 
 /** Only files under these licences are served without a key. */
 const KEY_FREE_LICENCES = ["ccby4", "cc0"];
@@ -65,6 +66,7 @@ function listedFeed(files: string, owner: Organisation, dataset: Dataset, today:
     credit: {
       title: namesOf(dataset),
       publisher: namesOf(owner),
+      distributor: ODPT_ASSOCIATION,
       licence: openLicence(dataset.license_type ?? ""),
       url: owner.url_ja,
     },

@@ -1,6 +1,7 @@
-import { type Alert, type Instant, MINUTE_MS } from "@sorosoro/contract";
-import type { LoadedEdition, Pattern } from "../feeds/edition";
-import { findTrip, type TripRun } from "./findTrip";
+import { type Alert, type Day, type Instant, MINUTE_MS } from "@sorosoro/contract";
+import { remember } from "../core/remember";
+import type { DayServices, LoadedEdition, Pattern } from "../feeds/edition";
+import { findTrip } from "./findTrip";
 import { liveCalls } from "./liveCalls";
 import { type LiveMessage, TripRelationship, type TripUpdate } from "./liveMessage";
 import type { AlertedRide, LiveTrip } from "./liveTimes";
@@ -12,56 +13,74 @@ export const MAX_AGE_MS: number = 3 * MINUTE_MS;
 const OF_TIMETABLED_TRIPS = new Set<number>(Object.values(TripRelationship));
 const CANCELLING = new Set<number>([TripRelationship.canceled, TripRelationship.deleted]);
 
+interface TripNews {
+  pattern: Pattern;
+  live: LiveTrip;
+  /** When its vehicle was last heard from. */
+  measuredAt: Instant;
+}
+
 /** What some messages say of one edition. */
 export interface EditionNews {
-  trips: Map<Pattern, LiveTrip[]>;
+  trips: TripNews[];
   alertsFor(ride: AlertedRide): Alert[];
-  /** After this, some of it is too old. */
+}
+
+export interface FreshTrips {
+  trips: Map<Pattern, LiveTrip[]>;
+  /** After this, one of them is too old. */
   freshUntil: Instant;
 }
 
-function relationshipOf({ trip }: TripUpdate): number {
-  return trip.scheduleRelationship ?? TripRelationship.scheduled;
+function tripNews(loaded: LoadedEdition, update: TripUpdate, sentAt: Instant): TripNews[] {
+  const relationship = update.trip.scheduleRelationship ?? TripRelationship.scheduled;
+  const run = OF_TIMETABLED_TRIPS.has(relationship) && findTrip(loaded, update.trip, sentAt);
+  if (!run) return [];
+  const { pattern, trip, serviceDay } = run;
+  const cancelled = CANCELLING.has(relationship);
+  const calls = cancelled ? Array.from(pattern.poles, () => ({})) : liveCalls(run, update);
+  const measuredAt = update.timestamp ? update.timestamp * 1000 : sentAt;
+  return [{ pattern, live: { trip, serviceDay, cancelled, calls }, measuredAt }];
+}
+
+export function editionNews(loaded: LoadedEdition, messages: readonly LiveMessage[]): EditionNews {
+  // Every update asks about the same day or two.
+  const days = new Map<Day, DayServices | undefined>();
+  const remembering: LoadedEdition = {
+    ...loaded,
+    servicesOn: (day) => remember(days, day, () => loaded.servicesOn(day)),
+  };
+  return {
+    trips: messages
+      .toSorted((a, b) => b.createdAt - a.createdAt)
+      .flatMap(({ createdAt, tripUpdates }) =>
+        tripUpdates.flatMap((update) => tripNews(remembering, update, createdAt)),
+      ),
+    alertsFor: rideAlerts(messages.flatMap(({ alerts }) => alerts)),
+  };
 }
 
 /** A vehicle that has gone silent loses its delays. Its cancellation or skipped stops still stand. */
-function liveTrip(run: TripRun, update: TripUpdate, isSilent: boolean): LiveTrip | undefined {
-  const { pattern, trip, serviceDay } = run;
-  if (CANCELLING.has(relationshipOf(update))) {
-    return { trip, serviceDay, cancelled: true, calls: Array.from(pattern.poles, () => ({})) };
-  }
-  const calls = liveCalls(run, update).map((call) => (isSilent && !call.skipped ? {} : call));
-  const hasNews = calls.some((call) => call.skipped || call.departureDelay !== undefined);
-  return hasNews ? { trip, serviceDay, cancelled: false, calls } : undefined;
+function withoutDelays(live: LiveTrip): LiveTrip {
+  return { ...live, calls: live.calls.map((call) => (call.skipped ? call : {})) };
 }
 
-/** The messages must be fresh. Where two speak of one trip, the newer is believed. */
-export function editionNews(
-  loaded: LoadedEdition,
-  messages: readonly LiveMessage[],
-  now: Instant,
-): EditionNews {
+function saysAnything({ cancelled, calls }: LiveTrip): boolean {
+  return cancelled || calls.some((call) => call.skipped || call.departureDelay !== undefined);
+}
+
+/** Where two messages speak of one run, the newer is believed. */
+export function freshTrips(news: EditionNews, now: Instant): FreshTrips {
   const trips = new Map<Pattern, LiveTrip[]>();
-  let oldest = Infinity;
-  for (const { createdAt, tripUpdates } of messages.toSorted((a, b) => b.createdAt - a.createdAt)) {
-    oldest = Math.min(oldest, createdAt);
-    for (const update of tripUpdates) {
-      if (!OF_TIMETABLED_TRIPS.has(relationshipOf(update))) continue;
-      const run = findTrip(loaded, update.trip, createdAt);
-      if (!run) continue;
-      const known = trips.get(run.pattern) ?? [];
-      if (
-        known.some(({ trip, serviceDay }) => trip === run.trip && serviceDay === run.serviceDay)
-      ) {
-        continue;
-      }
-      const measuredAt = update.timestamp ? update.timestamp * 1000 : createdAt;
-      const isSilent = now - measuredAt > MAX_AGE_MS;
-      if (!isSilent) oldest = Math.min(oldest, measuredAt);
-      const live = liveTrip(run, update, isSilent);
-      if (live) trips.set(run.pattern, [...known, live]);
-    }
+  let freshUntil = Infinity;
+  for (const { pattern, live, measuredAt } of news.trips) {
+    const isSameRun = (other: LiveTrip): boolean =>
+      other.trip === live.trip && other.serviceDay === live.serviceDay;
+    const isFresh = now - measuredAt <= MAX_AGE_MS;
+    const known = isFresh ? live : withoutDelays(live);
+    if (!saysAnything(known) || trips.get(pattern)?.some(isSameRun)) continue;
+    if (isFresh) freshUntil = Math.min(freshUntil, measuredAt + MAX_AGE_MS);
+    remember(trips, pattern, (): LiveTrip[] => []).push(known);
   }
-  const alertsFor = rideAlerts(messages.flatMap(({ alerts }) => alerts));
-  return { trips, alertsFor, freshUntil: oldest + MAX_AGE_MS };
+  return { trips, freshUntil };
 }

@@ -71,15 +71,13 @@ function distance(instant: Instant, from: Instant, to: Instant): number {
 }
 
 /** How far a run starts from when a descriptor says: Infinity if it is on another day. */
-function startGap(run: TripRun, { startDate, startTime }: TripDescriptor): number {
-  const date = startDate ? DATE.parse(startDate) : run.serviceDay;
-  if (!startTime) return date === run.serviceDay ? 0 : Infinity;
-  const seconds = TIME.parse(startTime);
-  if (date === undefined || seconds === undefined) return Infinity;
+function startGap(run: TripRun, startDay?: Day, seconds?: number): number {
+  const date = startDay ?? run.serviceDay;
+  if (seconds === undefined) return date === run.serviceDay ? 0 : Infinity;
   // As instants, 24:20:00 on one date and 00:20:00 on the next are the same start.
   const [ready, leaves] = spanOf(run);
   const gap = distance(startOfDay(date) + seconds * 1000, ready, leaves);
-  return startDate ? gap : gap % DAY_MS;
+  return startDay === undefined ? gap % DAY_MS : gap;
 }
 
 /** The run of a trip that news with no date is of, if any. */
@@ -99,7 +97,11 @@ export function findTrip(
   sentAt: Instant,
 ): TripRun | undefined {
   const { edition } = loaded;
-  const day = DATE.parse(descriptor.startDate ?? "") ?? japanDay(sentAt);
+  const { startDate = "", startTime = "" } = descriptor;
+  const [startDay, seconds] = [DATE.parse(startDate), TIME.parse(startTime)];
+  if ((startDate && startDay === undefined) || (startTime && seconds === undefined))
+    return undefined;
+  const day = startDay ?? japanDay(sentAt);
   const keepsInterval = descriptor.scheduleRelationship === TripRelationship.unscheduled;
   const isRunning = ({ pattern, trip, serviceDay }: TripRun): boolean =>
     loaded.servicesOn(serviceDay)?.running[pattern.services[trip]] === 1;
@@ -107,9 +109,9 @@ export function findTrip(
   const [best, second] = namedTrips(edition, descriptor)
     .flatMap((trip) => {
       const runs = [day - 1, day, day + 1].map((serviceDay) => ({ ...trip, edition, serviceDay }));
-      return descriptor.startDate ? runs : undatedRun(runs, sentAt);
+      return startDate ? runs : undatedRun(runs, sentAt);
     })
-    .map((run) => ({ run, gap: startGap(run, descriptor) }))
+    .map((run) => ({ run, gap: startGap(run, startDay, seconds) }))
     .filter(({ run, gap }) => gap <= (keepsInterval ? UNSCHEDULED_START_MS : 0) && isRunning(run))
     .toSorted((a, b) => a.gap - b.gap);
   return best?.gap === second?.gap ? undefined : best.run;

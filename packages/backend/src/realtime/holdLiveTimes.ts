@@ -1,10 +1,16 @@
 import type { Instant } from "@sorosoro/contract";
 import type { Edition, LoadedEdition } from "../feeds/edition";
-import { type EditionNews, editionNews, MAX_AGE_MS } from "./editionNews";
+import {
+  type EditionNews,
+  editionNews,
+  type FreshTrips,
+  freshTrips,
+  MAX_AGE_MS,
+} from "./editionNews";
 import type { LiveMessage } from "./liveMessage";
 import { type LiveTimes, NO_LIVE_TIMES } from "./liveTimes";
 
-interface Match {
+interface Match extends FreshTrips {
   loaded: LoadedEdition;
   messages: LiveMessage[];
   news: EditionNews;
@@ -16,23 +22,31 @@ export interface HeldLiveTimes {
   refresh(): void;
 }
 
-function stillHolds(match: Match, loaded: LoadedEdition, messages: LiveMessage[]): boolean {
-  return (
-    match.loaded === loaded &&
-    match.messages.length === messages.length &&
-    match.messages.every((message, index) => message === messages[index])
-  );
+/** Redoes no more of the previous match than has changed. */
+function matchAt(
+  now: Instant,
+  loaded: LoadedEdition,
+  messages: LiveMessage[],
+  previous?: Match,
+): Match {
+  const isSameNews =
+    previous?.loaded === loaded &&
+    previous.messages.length === messages.length &&
+    previous.messages.every((message, index) => message === messages[index]);
+  if (isSameNews && now <= previous.freshUntil) return previous;
+  const news = isSameNews ? previous.news : editionNews(loaded, messages);
+  return { loaded, messages, news, ...freshTrips(news, now) };
 }
 
 function liveTimesOf(matches: ReadonlyMap<Edition, Match>): LiveTimes {
   if (matches.size === 0) return NO_LIVE_TIMES;
   return {
-    trips: new Map([...matches.values()].flatMap(({ news }) => [...news.trips])),
+    trips: new Map([...matches.values()].flatMap(({ trips }) => [...trips])),
     alertsFor: (ride) => matches.get(ride.edition)?.news.alertsFor(ride) ?? [],
   };
 }
 
-/** Matches an edition again only when it, its messages or their freshness have changed. */
+/** Keeps the live times in step with the editions, the messages and the clock. */
 export function holdLiveTimes(
   editions: () => readonly LoadedEdition[],
   messagesOf: (feedId: string) => LiveMessage[],
@@ -55,11 +69,10 @@ export function holdLiveTimes(
         ({ createdAt }) => time - createdAt <= MAX_AGE_MS,
       );
       if (messages.length === 0) continue;
-      const held = previous.get(loaded.edition);
-      const holds = held && stillHolds(held, loaded, messages) && time <= held.news.freshUntil;
-      const news = holds ? held.news : editionNews(loaded, messages, time);
-      matches.set(loaded.edition, { loaded, messages, news });
-      freshUntil = Math.min(freshUntil, news.freshUntil);
+      const match = matchAt(time, loaded, messages, previous.get(loaded.edition));
+      matches.set(loaded.edition, match);
+      const lapses = messages.map(({ createdAt }) => createdAt + MAX_AGE_MS);
+      freshUntil = Math.min(freshUntil, match.freshUntil, ...lapses);
     }
     liveTimes = liveTimesOf(matches);
   }

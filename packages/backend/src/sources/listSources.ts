@@ -1,4 +1,4 @@
-import { formatDay, formatInstant, type Language, nameIn } from "@sorosoro/contract";
+import { formatDay, formatInstant, type Language, nameIn, type Names } from "@sorosoro/contract";
 import type { Database } from "../core/database";
 import { prefectureAt } from "../core/prefectures";
 import { listFeeds, type StoredFeed } from "../feeds/listFeeds";
@@ -16,12 +16,16 @@ export function timetableSource(
 ): Source {
   const { publisher, operators, attributions, centre } = editions[editions.length - 1].summary;
   const credit = source?.credit ?? {};
-  const ownNames = operators.find(({ ja }) => ja === publisher.name) ?? { ja: publisher.name };
-  const publisherNames = credit.publisher ?? ownNames;
-  const titleNames = credit.title ?? (operators.length === 1 ? operators[0] : ownNames);
+  const translated = (names: Names): Names =>
+    operators.find(({ ja, en }) => en && ja === names.ja) ?? names;
+  const publisherNames = translated(credit.publisher ?? { ja: publisher.name });
+  const titleNames = translated(
+    credit.title ?? (operators.length === 1 ? operators[0] : publisherNames),
+  );
   const others = new Set(
     attributions.map(({ name }) => name).filter((name) => name !== publisherNames.ja),
   );
+  if (credit.distributor) others.add(credit.distributor);
   // An edition's last day doesn't count if a revision has taken its place by then.
   const lasting = editions.filter((edition) => isInForce(edition, editions, edition.lastDay));
   return {

@@ -12,7 +12,7 @@ const sourceSchema = z.object({
   titleNames: namesSchema,
   publisher: z.string(),
   publisherNames: namesSchema,
-  attributions: z.array(z.string()).optional().describe("Others whom the feed asks to credit."),
+  attributions: z.array(z.string()).optional().describe("Others to credit."),
   licence: z.string().optional().describe("Absent if none has been recorded."),
   licenceUrl: z.url().optional(),
   url: z.url().optional(),

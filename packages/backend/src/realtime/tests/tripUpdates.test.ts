@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { editionNews } from "../editionNews";
+import { editionNews, freshTrips } from "../editionNews";
 import { decodeLiveMessage } from "../liveMessage";
 import { at, describeTrips, encodeMessage, loadedEdition } from "./liveFixture";
 
@@ -29,7 +29,7 @@ const loaded = await loadedEdition({
 
 function newsOf(tripUpdate, now = at("08:05")) {
   const message = decodeLiveMessage(encodeMessage(now, [{ tripUpdate }]));
-  return describeTrips(editionNews(loaded, [message], now));
+  return describeTrips(freshTrips(editionNews(loaded, [message]), now));
 }
 
 const late = (delay, where) => ({ ...where, arrival: { delay }, departure: { delay } });
@@ -239,7 +239,9 @@ test("of two messages on one trip, the newer is believed", () => {
       encodeMessage(createdAt, [{ tripUpdate: { trip: { tripId: "back" }, delay } }]),
     ),
   );
-  expect(describeTrips(editionNews(loaded, messages, at("08:05")))).toEqual(["back 06-18: 1 1"]);
+  expect(describeTrips(freshTrips(editionNews(loaded, messages), at("08:05")))).toEqual([
+    "back 06-18: 1 1",
+  ]);
 });
 
 test("a damaged message is refused or gives sound news, and never breaks a search", () => {
@@ -282,9 +284,10 @@ test("a damaged message is refused or gives sound news, and never breaks a searc
     } catch {
       fc.pre(false);
     }
-    const news = editionNews(loaded, [message], now);
+    const news = editionNews(loaded, [message]);
     expect(news.alertsFor(ride).length).toBeLessThan(2);
-    for (const line of describeTrips(news)) expect(line).toMatch(/: (cancelled|[-\d/?x ]+)$/);
+    for (const line of describeTrips(freshTrips(news, now)))
+      expect(line).toMatch(/: (cancelled|[-\d/?x ]+)$/);
   });
   fc.assert(property, { seed: 8, numRuns: 500 });
 });

@@ -19,7 +19,6 @@ interface Reader {
   language: Language;
   words: Words;
   today: string;
-  date(isoDate: string): string;
 }
 
 /** Marked as Japanese where it is, for a screen reader's voice and for the kanji's shapes. */
@@ -58,9 +57,11 @@ function licenceOf({ licence, licenceUrl }: Source, words: Words): Html | string
 }
 
 function sourceItem(source: Source, reader: Reader): Html {
-  const { language, words, date } = reader;
+  const { language, words } = reader;
+  const date = (day: string): Html =>
+    html`<time datetime="${day}">${words.dates.format(Date.parse(day))}</time>`;
   const { title, publisher, attributions = [], firstDay, lastDay, dataDate, url } = source;
-  const period = firstDay && lastDay && words.between(date(firstDay), date(lastDay));
+  const period = firstDay && lastDay && html`${date(firstDay)} ${words.until} ${date(lastDay)}`;
   return html`<li>
     <div>
       <p class="title">${text(title)}</p>
@@ -92,7 +93,7 @@ function prefectureCards(timetables: Source[], reader: Reader): Html[] {
     return html`<details class="card" ${timetables.length <= MAX_UNFOLDED && "open"}>
       <summary>
         <h3>${nameIn(names, language)} ${japaneseBeside(names, language)}</h3>
-        <span class="badge">${words.count(String(there.length))}</span>
+        <span class="badge">${there.length}${words.counter}</span>
       </summary>
       ${sourceList(there, reader)}
     </details>`;
@@ -112,9 +113,7 @@ function languageLink(language: Language, shown: Language): Html {
 /** The credits that the licences require, in the order given. It needs no script or other file. */
 export function sourcesPage(sources: Source[], language: Language, today: Day): string {
   const words = WORDS[language];
-  const dates = new Intl.DateTimeFormat(words.locale, { dateStyle: "medium", timeZone: "UTC" });
-  const date = (isoDate: string): string => dates.format(Date.parse(isoDate));
-  const reader = { language, words, today: formatDay(today), date };
+  const reader = { language, words, today: formatDay(today) };
   const timetables = sources.filter(({ kind }) => kind === "timetable");
   const others = sources.filter(({ kind }) => kind !== "timetable");
   return html`<!doctype html>
@@ -148,5 +147,5 @@ export function sourcesPage(sources: Source[], language: Language, today: Day): 
           ${languageSchema.options.map((option) => languageLink(option, language))}
         </nav>
       </body>
-    </html>`.markup;
+    </html>`.markup.replaceAll(/\n\s+/g, "\n");
 }

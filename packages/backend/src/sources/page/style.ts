@@ -50,6 +50,7 @@ export const STYLE = html`<style>
       1rem/1.45 system-ui,
       sans-serif;
     overflow-wrap: anywhere;
+    container-type: inline-size;
   }
   a {
     color: var(--primary);
@@ -59,18 +60,19 @@ export const STYLE = html`<style>
   summary:active {
     opacity: 0.7;
   }
+  /* Titles grow less than body text, as the system's own do. */
   h1 {
-    font-size: calc(1rem + 12px);
+    font-size: calc(0.75rem + 16px);
     font-weight: 800;
     line-height: 1.25;
   }
   h2 {
     margin: 28px 0 12px;
-    font-size: 1.0625rem;
+    font-size: calc(0.6875rem + 6px);
   }
   h3,
   .title {
-    font-size: 1rem;
+    font-size: calc(0.875rem + 2px);
     font-weight: 700;
   }
   .quiet {
@@ -156,6 +158,9 @@ export const STYLE = html`<style>
   dd {
     flex: 1 1 10em;
   }
+  time {
+    display: inline-block;
+  }
   /* A thumb's worth of target around one line of text. */
   dd a {
     display: inline-block;
@@ -202,5 +207,17 @@ export const STYLE = html`<style>
   nav {
     justify-content: center;
     margin-top: 28px;
+  }
+  nav .button {
+    padding-inline: 12px;
+  }
+  @container (width < 12em) {
+    main {
+      hyphens: auto;
+    }
+    .card,
+    .introduction {
+      margin-inline: -16px;
+    }
   }
 </style>`;

@@ -3,15 +3,15 @@ import type { Language } from "@sorosoro/contract";
 export interface Words {
   languageName: string;
   languages: string;
-  /** For dates and numbers. */
-  locale: string;
+  dates: Intl.DateTimeFormat;
   title: string;
   introduction: string;
   caution: string;
   timetables: string;
   noTimetables: string;
   elsewhere: string;
-  count(timetables: string): string;
+  /** Follows a number of timetables. */
+  counter: string;
   streetsAndPlaces: string;
   streets: string;
   addresses: string;
@@ -26,14 +26,15 @@ export interface Words {
   liveTimes: string;
   ended: string;
   notBegun: string;
-  between(first: string, last: string): string;
+  /** Stands between two dates. */
+  until: string;
 }
 
 export const WORDS: Record<Language, Words> = {
   ja: {
     languageName: "日本語",
     languages: "言語",
-    locale: "ja-JP",
+    dates: new Intl.DateTimeFormat("ja-JP", { dateStyle: "long", timeZone: "UTC" }),
     title: "データの出典",
     introduction:
       "Sorosoro は、交通事業者や自治体などが公開している以下のオープンデータを加工して利用しています。",
@@ -42,7 +43,7 @@ export const WORDS: Record<Language, Words> = {
     timetables: "時刻表",
     noTimetables: "時刻表はまだ登録されていません。",
     elsewhere: "その他",
-    count: (timetables) => `${timetables}件`,
+    counter: "件",
     streetsAndPlaces: "道路・住所・駅",
     streets: "道路・施設",
     addresses: "住所",
@@ -57,12 +58,12 @@ export const WORDS: Record<Language, Words> = {
     liveTimes: "リアルタイム対応",
     ended: "期限切れ",
     notBegun: "開始前",
-    between: (first, last) => `${first} ～ ${last}`,
+    until: "～",
   },
   en: {
     languageName: "English",
     languages: "Language",
-    locale: "en-GB",
+    dates: new Intl.DateTimeFormat("en-GB", { dateStyle: "medium", timeZone: "UTC" }),
     title: "Data sources",
     introduction:
       "Sorosoro runs on open data from the operators, local governments and projects below, adapted for journey planning.",
@@ -71,7 +72,7 @@ export const WORDS: Record<Language, Words> = {
     timetables: "Timetables",
     noTimetables: "No timetables have been loaded yet.",
     elsewhere: "Other areas",
-    count: (timetables) => timetables,
+    counter: "",
     streetsAndPlaces: "Streets and places",
     streets: "Streets and landmarks",
     addresses: "Addresses",
@@ -86,12 +87,12 @@ export const WORDS: Record<Language, Words> = {
     liveTimes: "Live times",
     ended: "Expired",
     notBegun: "Not yet in effect",
-    between: (first, last) => `${first} – ${last}`,
+    until: "–",
   },
   vi: {
     languageName: "Tiếng Việt",
     languages: "Ngôn ngữ",
-    locale: "vi-VN",
+    dates: new Intl.DateTimeFormat("vi-VN", { timeZone: "UTC" }),
     title: "Nguồn dữ liệu",
     introduction:
       "Sorosoro dùng dữ liệu mở của các hãng vận tải, chính quyền địa phương và dự án dưới đây, đã được xử lý lại để tìm lộ trình.",
@@ -100,7 +101,7 @@ export const WORDS: Record<Language, Words> = {
     timetables: "Lịch chạy",
     noTimetables: "Chưa có lịch chạy nào.",
     elsewhere: "Khu vực khác",
-    count: (timetables) => timetables,
+    counter: "",
     streetsAndPlaces: "Đường phố và địa điểm",
     streets: "Đường phố và địa danh",
     addresses: "Địa chỉ",
@@ -115,6 +116,6 @@ export const WORDS: Record<Language, Words> = {
     liveTimes: "Giờ thực tế",
     ended: "Hết hiệu lực",
     notBegun: "Chưa áp dụng",
-    between: (first, last) => `${first} – ${last}`,
+    until: "–",
   },
 };

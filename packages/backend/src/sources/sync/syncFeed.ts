@@ -44,8 +44,12 @@ interface FeedProgress {
   imports: ImportReport[];
 }
 
-/** Servers differ in how they say that there is no next edition. */
-const NO_SUCH_FILE = new Set<number | undefined>([204, 400, 403, 404, 410]);
+/** Some servers say so with a refusal, which is believed unless the catalogue announces a file. */
+function saysNoNextEdition(error: unknown, { isNext, version, doubtful }: ListedFile): boolean {
+  const isAnnounced = version !== undefined && !doubtful;
+  const statuses = isAnnounced ? [404, 410] : [204, 400, 403, 404, 410];
+  return isNext && error instanceof DownloadError && statuses.includes(error.status ?? 0);
+}
 
 function isElsewhere(context: SyncContext, { prefecture }: FeedProgress): boolean {
   return !!context.prefecture && !!prefecture && prefecture !== context.prefecture;
@@ -124,7 +128,7 @@ async function syncFile(
     if (fetched && !isElsewhere(context, feed)) feed.files.push(fetched);
     return undefined;
   } catch (error) {
-    if (isNext && error instanceof DownloadError && NO_SUCH_FILE.has(error.status)) {
+    if (saysNoNextEdition(error, file)) {
       if (doubtful) feed.files.push({ url, version });
       return undefined;
     }

@@ -58,13 +58,14 @@ test("the next edition is kept beside the current, and becomes it without an imp
 test.each([
   ["put off", zipNamed("a", { from: "20261005" }), ["2026-04-01", "2026-10-05"]],
   ["taken back", 404, ["2026-04-01"]],
+  ["refused", 403, ["2026-04-01", "2026-10-01"]],
   ["out of reach", 503, ["2026-04-01", "2026-10-01"]],
 ])("a next edition that is %s", async (_, next, editions) => {
   publish("a");
   files.set(NEXT, zipNamed("a", { from: "20261001" }));
   await sync();
   files.set(NEXT, next);
-  announce("2026-06-01");
+  announce("2026-06-01", { latest_feed_start_date: "2026-10-01" });
   await sync();
   expect(await loaded()).toEqual({ [A]: editions });
 });

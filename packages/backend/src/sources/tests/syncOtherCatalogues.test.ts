@@ -45,7 +45,11 @@ describe("ODPT", () => {
     expect(await sync({ environment })).toEqual({ "odpt/Town/a": "added", "odpt/Town/b": "added" });
     expect(await listSources(database, "en")).toMatchObject([
       { title: "Route buses", publisher: "Shiken Town", licence: "CC BY 4.0", prefecture: 28 },
-      { licence: "CC0 1.0", url: "https://town.example/" },
+      {
+        licence: "CC0 1.0",
+        url: "https://town.example/",
+        attributions: [expect.stringContaining("ODPT")],
+      },
     ]);
     expect(await readLiveUrls(database)).toEqual(new Map([["odpt/Town/a", [`${url}/trips`]]]));
   });
