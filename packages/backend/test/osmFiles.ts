@@ -9,14 +9,14 @@ import { writeFiles } from "./feedFiles";
 
 type Write = (pbf: PbfWriter) => void;
 
-export interface Elements {
+interface Elements {
   nodes?: OsmNode[];
   ways?: OsmWay[];
   relations?: OsmRelation[];
 }
 
 /** Positions are `east,north`, in metres from 35° N 135° E, which is a corner of four tiles. */
-export interface ExtractSketch {
+interface ExtractSketch {
   /** `"highway=path, foot=no: 0,0 100,0"`. With no tags, it is a residential street. */
   ways: string[];
   /** `"barrier=gate: 100,0"` */

@@ -20,7 +20,7 @@ export interface ExtractRow {
   landmarkIds: string[];
 }
 
-export interface TileRow {
+interface TileRow {
   key: number;
   extractId: number;
   streets: Buffer;

@@ -13,7 +13,7 @@ const BARRIER_GAP_UNITS = 3;
 const LONGEST_STEP_UNITS = 500_000;
 
 /** What the extract and its neighbours know of the nodes. */
-export interface Survey {
+interface Survey {
   positions: NodePositions;
   bounds: Bounds;
   /** Where other extracts' streets stop. The step from there into this one is in neither file. */

@@ -59,7 +59,7 @@ export class StreetSearch {
   unknownCm = Infinity;
   private readonly arrivals = new Visits<Arrival>();
   /**
-   * Arrivals wait in rings about 10 m wide, which is twice as fast as a heap. One that is taken
+   * Arrivals wait in rings about 10 m wide, which is much faster than a heap. One that is taken
    * out of turn within its ring is bettered later, so the result is still exact.
    */
   private readonly rings: (Arrival[] | undefined)[] = [];

@@ -46,6 +46,7 @@ async function readBlock(
     if (field === 1) type = frame.readString();
     if (field === 3) blobBytes = frame.readVarint();
   }
+  // The format lets a reader skip other types, but no checksum guards this one word from damage.
   if (type !== expectedType || blobBytes > MAX_BLOCK_BYTES)
     throw new Error(`no ${expectedType} block`);
   const start = position + 4 + frameBytes;
