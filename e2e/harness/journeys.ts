@@ -1,4 +1,4 @@
-import polylineCodec from "@googlemaps/polyline-codec";
+import { encodePolyline } from "@sorosoro/backend/core/polyline";
 import type {
   Place,
   RideDetail,
@@ -49,9 +49,9 @@ export const EVENTFUL: RouteOption = {
   fareYen: 430,
   isLast: true,
 };
-EVENTFUL.legs[0].path = polylineCodec.encode([
-  [35.6603, 139.7079],
-  [35.6593, 139.7083],
+EVENTFUL.legs[0].path = encodePolyline([
+  { lat: 35.6603, lon: 139.7079 },
+  { lat: 35.6593, lon: 139.7083 },
 ]);
 
 export const NEXT_TRAIN = {
@@ -60,7 +60,7 @@ export const NEXT_TRAIN = {
   arrive: iso("8:47"),
 };
 
-export const NEARBY_STOPS: RoutesReply["stops"] = [
+const NEARBY_STOPS: RoutesReply["stops"] = [
   { ...POLES.aoyama, distanceM: 400 },
   { names: { ja: "渋谷駅前", en: "Shibuya Sta." }, lat: 35.6588, lon: 139.7027, distanceM: 470 },
 ].map((stop) => ({ ...stop, id: stop.names.en, name: stop.names.en, operatorId: "toei" }));
@@ -71,13 +71,10 @@ export function rideDetails(option: RouteOption, next?: RideDetail["next"]) {
     ...pole,
     time: iso(["8:17", "8:22", "8:26"][index]),
   }));
-  const shape = polylineCodec.encode([
-    [35.6582, 139.715],
-    ...stops.slice(1).map(({ lat, lon }) => [lat, lon]),
-  ]);
-  const tunnel = polylineCodec.encode([
-    [35.6555, 139.7375],
-    [35.6565, 139.7555],
+  const shape = encodePolyline([{ lat: 35.6582, lon: 139.715 }, ...stops.slice(1)]);
+  const tunnel = encodePolyline([
+    { lat: 35.6555, lon: 139.7375 },
+    { lat: 35.6565, lon: 139.7555 },
   ]);
   return {
     rides: [

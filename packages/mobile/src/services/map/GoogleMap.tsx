@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "@/theme/ThemeProvider";
-import { MapMarkIcon } from "./MapMarkShape";
+import { MapMarkIcon, markAnchor } from "./MapMarkShape";
 import type { MapScene } from "./mapScene";
 import { regionAround } from "./region";
 
@@ -42,12 +42,12 @@ export function GoogleMap({ marks, ways, frame, selected }: MapScene): ReactNode
           key={index}
           coordinates={points.map(latLng)}
           strokeColor={mode === "walk" ? colors.spare : colors.primary}
-          strokeWidth={mode === "walk" ? 4 : 5}
-          lineDashPattern={mode === "walk" ? [8, 8] : undefined}
+          // Thin, where the diagram is dotted: Google's map takes no dash pattern on iOS.
+          strokeWidth={mode === "walk" ? 3 : 6}
         />
       ))}
       {marks.map((mark, index) => (
-        <Marker key={index} coordinate={latLng(mark)} anchor={{ x: 0.5, y: 0.5 }} zIndex={index}>
+        <Marker key={index} coordinate={latLng(mark)} anchor={markAnchor(mark)} zIndex={index}>
           <MapMarkIcon mark={mark} isSelected={mark === selected} />
         </Marker>
       ))}

@@ -8,10 +8,19 @@ interface Props {
   isSelected?: boolean;
 }
 
+const ICON_SIZE = 36;
+
+/** Where in its icon a mark's place is: the middle, or the foot of the flag. */
+export function markAnchor({ kind }: MapMark): { x: number; y: number } {
+  return kind === "destination" ? { x: 1 / 3, y: 5 / 6 } : { x: 0.5, y: 0.5 };
+}
+
 /** A place's symbol as a picture of its own, for a street map's marker and the list under it. */
 export function MapMarkIcon(props: Props): ReactNode {
+  const { x, y } = markAnchor(props.mark);
+  const viewBox = [-x, -y, 1, 1].map((share) => share * ICON_SIZE).join(" ");
   return (
-    <Svg width={36} height={36} viewBox="-18 -18 36 36">
+    <Svg width={ICON_SIZE} height={ICON_SIZE} viewBox={viewBox}>
       <MapMarkShape {...props} />
     </Svg>
   );
@@ -23,12 +32,15 @@ export function MapMarkShape({ mark, isSelected }: Props): ReactNode {
   const edge = { stroke: colors.card, strokeWidth: 2 };
   return (
     <>
-      {isSelected && <Circle r={18} fill={colors.primary} opacity={0.3} />}
+      {isSelected && mark.kind !== "destination" && (
+        <Circle r={18} fill={colors.primary} opacity={0.3} />
+      )}
       {mark.kind === "nearby" && (
         <Circle r={5} fill={colors.card} stroke={colors.secondary} strokeWidth={2.5} />
       )}
       {mark.kind === "origin" && (
         <>
+          <Circle r={17} fill={colors.spare} opacity={0.3} />
           <Circle r={10} fill={colors.spare} {...edge} />
           <Circle r={3.5} fill={colors.card} />
         </>
@@ -36,7 +48,7 @@ export function MapMarkShape({ mark, isSelected }: Props): ReactNode {
       {mark.kind === "destination" && (
         <>
           <Path
-            d="M-2 0V-17H17L13 -10.5L17 -4H2V0Z"
+            d="M-2.5 0V-28H20L16 -20L20 -12H2.5V0Z"
             fill={colors.text}
             {...edge}
             strokeLinejoin="round"

@@ -4,7 +4,7 @@ import type { Region } from "react-native-maps";
 /** About 200 m. A lone point, or a few close together, are shown with this much ground. */
 const MIN_SPAN_DEGREES = 0.002;
 /** Keeps the outermost marks clear of the edge. */
-const SURROUND = 1.25;
+const SURROUND = 1.35;
 
 /** The part of the world that a map of these points shows. */
 export function regionAround(points: readonly Point[]): Region {

@@ -8,6 +8,7 @@ import { themedStyles } from "@/theme/themedStyles";
 import { useTheme } from "@/theme/ThemeProvider";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 import { IconButton } from "../icon-button/IconButton";
+import { Spoken } from "../spoken/Spoken";
 import { Text } from "../text/Text";
 
 export interface FrameProps {
@@ -16,6 +17,7 @@ export interface FrameProps {
   spokenTitle?: string;
   /** Small, above the title. */
   eyebrow?: string;
+  spokenEyebrow?: string;
   /** The first screen: a larger title, and no way back. */
   home?: boolean;
   /** Icon buttons at the end of the bar. */
@@ -47,6 +49,7 @@ export function ScreenFrame({
   title,
   spokenTitle,
   eyebrow,
+  spokenEyebrow,
   home,
   actions,
   pinned,
@@ -67,9 +70,11 @@ export function ScreenFrame({
   const heading = (
     <View>
       {eyebrow !== undefined && (
-        <Text variant="caption" color="secondary">
-          {eyebrow}
-        </Text>
+        <Spoken as={spokenEyebrow}>
+          <Text variant="caption" color="secondary">
+            {eyebrow}
+          </Text>
+        </Spoken>
       )}
       <Text
         variant={home && !stacked ? "title" : "heading"}
@@ -113,6 +118,6 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   bar: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingBottom: SPACE.sm },
   grow: { flex: 1 },
-  pinned: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  pinned: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
 }));

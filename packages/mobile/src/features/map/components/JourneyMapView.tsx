@@ -8,7 +8,7 @@ import { ChoicePill } from "@/components/ui/pill/Pill";
 import { Screen } from "@/components/ui/screen/Screen";
 import { Section } from "@/components/ui/section/Section";
 import { Text } from "@/components/ui/text/Text";
-import { useDestinationName } from "@/features/results/hooks/useDestinationName";
+import { useDoorName } from "@/features/results/hooks/useDoorName";
 import { joinWords, metreWords, rideWords } from "@/features/results/lib/legWords";
 import { type Journey, useJourney } from "@/features/results/store/journeyStore";
 import { useRideDetails } from "@/features/route-detail/api/useRideDetails";
@@ -37,13 +37,15 @@ function JourneyMap({ search, answer, option }: Journey): ReactNode {
   const height = useWindowDimensions().height * MAP_SHARE_OF_SCREEN;
   const scroller = useRef<ScrollView>(null);
   const from = useEndpointName()(search.origin);
-  const to = useDestinationName(search);
+  const to = useDoorName(search.destination);
 
   const map = useMemo(() => journeyMap(answer, option), [answer, option]);
   const ways = mapWays(option?.legs ?? [], useRideDetails(option).data ?? []);
   const [view, setView] = useState(option ? map.wholeWay : map.nearStart);
-  const frame =
-    view === map.wholeWay ? [...view.frame, ...ways.flatMap(({ points }) => points)] : view.frame;
+  const isWholeWay = view === map.wholeWay && option !== undefined;
+  const frame = isWholeWay ? [...view.frame, ...ways.flatMap(({ points }) => points)] : view.frame;
+  // At the scale of a whole journey, the nearby stops are only a smudge around its start.
+  const marks = isWholeWay ? map.marks.filter(({ kind }) => kind !== "nearby") : map.marks;
 
   function choice(other: MapView): { isSelected: boolean; onPress: () => void } {
     return {
@@ -70,7 +72,7 @@ function JourneyMap({ search, answer, option }: Journey): ReactNode {
       pinned={
         <>
           <Card accessible role="img" aria-label={t("picture")} style={[styles.map, { height }]}>
-            <StreetMap marks={map.marks} ways={ways} frame={frame} selected={view.mark} />
+            <StreetMap marks={marks} ways={ways} frame={frame} selected={view.mark} />
           </Card>
           <View role="radiogroup" aria-label={t("title")} style={styles.views}>
             <ChoicePill label={t("wholeWay")} {...choice(map.wholeWay)} />
@@ -123,5 +125,5 @@ function JourneyMap({ search, answer, option }: Journey): ReactNode {
 
 const styles = StyleSheet.create({
   map: { maxHeight: 440, overflow: "hidden" },
-  views: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginTop: 6 },
+  views: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

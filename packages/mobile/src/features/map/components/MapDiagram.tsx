@@ -51,6 +51,7 @@ function Drawing({ marks, ways, frame, selected, size }: MapScene & { size: Size
       ))}
       {marks.map((mark, index) => {
         const { x, y } = place(mark);
+        if (x < 0 || y < 0 || x > size.width || y > size.height) return null;
         return (
           <G key={index} transform={`translate(${x} ${y})`}>
             <MapMarkShape mark={mark} isSelected={mark === selected} />

@@ -42,7 +42,7 @@ export function journeyMap({ from, to, reply }: Answer, option?: RouteOption): J
     frame: [to, ...(steps.at(-1)?.frame ?? [])],
   };
   return {
-    marks: [...nearby, origin, ...steps, destination].map(({ mark }) => mark),
+    marks: [...nearby, origin, destination, ...steps].map(({ mark }) => mark),
     wholeWay: { frame: [from, to] },
     nearStart: { frame: [...origin.frame, ...reply.stops] },
     origin,

@@ -11,7 +11,7 @@ import { useEndpointName } from "@/hooks/useEndpointName";
 import { clockTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import { LocationError } from "@/lib/locate";
-import { useDestinationName } from "../hooks/useDestinationName";
+import { useDoorName } from "../hooks/useDoorName";
 import { wholeWalkWords } from "../lib/legWords";
 import type { Answer, Search } from "../lib/search";
 
@@ -28,7 +28,7 @@ export function AnswerNotes({ search, answer, error, onRetry }: Props): ReactNod
   const { t } = useTranslation(["results", "common"]);
   const language = useLanguage();
   const endpointName = useEndpointName();
-  const destination = useDestinationName(search);
+  const destination = useDoorName(search.destination);
   const { walk, options } = answer.reply;
 
   const failure =

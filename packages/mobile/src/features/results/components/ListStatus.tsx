@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@sorosoro/contract";
+import { useIsFocused } from "expo-router";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,6 +23,8 @@ export function ListStatus({ groups, onSearchAt }: Props): ReactNode {
   const { t } = useTranslation("results");
   const language = useLanguage();
   const { showTight, marginMin } = useSettings();
+  // The list goes on ageing under the route detail, where its news would only confuse.
+  const isInFront = useIsFocused();
   const count = groups.tight.length;
 
   // Said once, when the list arrives: a count that changes by itself would talk over the rider.
@@ -35,7 +38,7 @@ export function ListStatus({ groups, onSearchAt }: Props): ReactNode {
 
   if (areAllMissed(groups)) {
     return (
-      <Notice announce icon={ClockAlert} tone="tight" title={t("allMissed.title")}>
+      <Notice announce={isInFront} icon={ClockAlert} tone="tight" title={t("allMissed.title")}>
         <Button label={t("allMissed.searchNow")} onPress={() => onSearchAt(LEAVE_NOW)} />
       </Notice>
     );
@@ -49,7 +52,7 @@ export function ListStatus({ groups, onSearchAt }: Props): ReactNode {
       />
       {groups.recommended.length === 0 && !showTight && (
         <Notice
-          announce
+          announce={isInFront}
           icon={ClockAlert}
           tone="tight"
           title={t("allTight.title", { count })}

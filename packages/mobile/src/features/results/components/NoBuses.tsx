@@ -19,9 +19,8 @@ import { useLanguage } from "@/i18n/i18n";
 import { openInMapApp } from "@/services/handoff/openInMapApp";
 import { useSettings } from "@/store/settingsStore";
 import { useTheme } from "@/theme/ThemeProvider";
-import { emptyReason } from "../lib/emptyReason";
-import { rideWords, wholeWalkWords } from "../lib/legWords";
-import { firstRide } from "../lib/rides";
+import { emptyReason, nearestBusWords } from "../lib/emptyReason";
+import { wholeWalkWords } from "../lib/legWords";
 import type { Answer, Search } from "../lib/search";
 import { LinkButton } from "./LinkButton";
 import { StationChoices } from "./StationChoices";
@@ -50,7 +49,6 @@ export function NoBuses({ search, answer, now, onSearchAt }: Props): ReactNode {
   const { stacked } = useTheme();
 
   const { reason, nextOption, booking, walk, stations = [] } = answer.reply;
-  const nextTime = nextOption ? dayAndTime(nextOption.busDepart, now, language) : "";
   const phone = booking?.phone;
 
   return (
@@ -64,11 +62,8 @@ export function NoBuses({ search, answer, now, onSearchAt }: Props): ReactNode {
         {nextOption && (
           <Text center={!stacked}>
             <Emphasis
-              sentence={t("nextBus", {
-                time: nextTime,
-                stop: rideWords(firstRide(nextOption), language).from.text,
-              })}
-              strong={nextTime}
+              sentence={nearestBusWords(nextOption, search.time, now, language)}
+              strong={dayAndTime(nextOption.busDepart, now, language)}
             />
           </Text>
         )}

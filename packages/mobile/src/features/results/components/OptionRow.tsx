@@ -19,7 +19,7 @@ import { type ColorName, SPACE } from "@/theme/tokens";
 import { joinWords, minuteWords, rideWords } from "../lib/legWords";
 import type { JudgedOption } from "../lib/optionGroups";
 import { optionTags } from "../lib/optionTags";
-import { firstRide, isWalkEstimated, ridesOf } from "../lib/rides";
+import { firstRide, isWalkEstimated, minutesBetween, ridesOf } from "../lib/rides";
 import { spokenOption } from "../lib/spokenOption";
 import { IconLine } from "./IconLine";
 import { LineChip } from "./LineChip";
@@ -134,7 +134,7 @@ function BigTime({ label, time, now, color, children }: BigTimeProps): ReactNode
   );
 }
 
-/** The rest of the way: its changes, its fare and whatever is unusual. */
+/** The whole way: its length, changes and fare, and whatever is unusual. */
 function Particulars({ option }: { option: RouteOption }): ReactNode {
   const { t } = useTranslation(["results", "leg"]);
   const language = useLanguage();
@@ -144,22 +144,20 @@ function Particulars({ option }: { option: RouteOption }): ReactNode {
   const tags = optionTags(option, language);
   const facts = joinWords(
     [
-      changes > 0 && t("row.changes", { count: changes }),
+      minuteWords(minutesBetween(option.leaveBy, option.arrive), language).text,
+      changes > 0 ? t("row.changes", { count: changes }) : t("row.direct"),
       option.fareYen !== undefined && t("leg:fare", { yen: option.fareYen }),
     ],
     "fact",
     language,
   );
-  if (facts === "" && tags.length === 0 && !option.hasTrain) return null;
 
   return (
     <View style={styles.particulars}>
       {option.hasTrain && <Badge label={t("row.train")} />}
-      {facts !== "" && (
-        <Text variant="caption" weight="medium" color="secondary">
-          {facts}
-        </Text>
-      )}
+      <Text variant="caption" weight="medium" color="secondary">
+        {facts}
+      </Text>
       {tags.map(({ text, tone }) => (
         <Badge key={text} label={text} tone={tone} />
       ))}

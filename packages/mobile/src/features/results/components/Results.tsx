@@ -2,7 +2,7 @@ import type { RouteOption } from "@sorosoro/contract";
 import MapIcon from "lucide-react-native/icons/map";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button/IconButton";
 import { ListScreen } from "@/components/ui/screen/ListScreen";
 import { SearchTimeBar } from "@/features/search-time/components/SearchTimeBar";
@@ -14,7 +14,7 @@ import { useLanguage } from "@/i18n/i18n";
 import { useSettings } from "@/store/settingsStore";
 import { useTheme } from "@/theme/ThemeProvider";
 import { useRouteSearch } from "../api/useRouteSearch";
-import { useDestinationName } from "../hooks/useDestinationName";
+import { useDoorName } from "../hooks/useDoorName";
 import { useHeldUnderFinger } from "../hooks/useHeldUnderFinger";
 import { joinWords } from "../lib/legWords";
 import { groupOptions, listedOptions } from "../lib/optionGroups";
@@ -32,7 +32,7 @@ const SLACK_REFRESH_MS = 30_000;
 
 /** A search's options. The time is this screen's own, so the next search from home is from now. */
 export function Results({ origin, destination, onward, time: firstTime }: Search): ReactNode {
-  const { t } = useTranslation("map");
+  const { t } = useTranslation(["results", "map"]);
   const language = useLanguage();
   const { stacked } = useTheme();
   const { marginMin, showTight } = useSettings();
@@ -62,20 +62,21 @@ export function Results({ origin, destination, onward, time: firstTime }: Search
     },
     [search, answer],
   );
-  function refresh(): void {
-    void query.refetch();
+  async function refresh(): Promise<void> {
+    const { isSuccess } = await query.refetch();
+    if (isSuccess && answer) AccessibilityInfo.announceForAccessibility(t("updated"));
   }
   function pull(): void {
     setPulled(true);
-    void query.refetch().finally(() => setPulled(false));
+    void refresh().finally(() => setPulled(false));
   }
   function searchAt(next: SearchTime): void {
-    if (next === time) refresh();
+    if (next === time) void refresh();
     else setTime(next);
   }
 
-  const from = useEndpointName()(origin).from;
-  const to = useDestinationName(search);
+  const { from, spokenFrom } = useEndpointName()(origin);
+  const to = useDoorName(destination);
   const when =
     "at" in time ? calendarDate(time.at, language) : answer && clockTime(answer.searchedAt);
 
@@ -84,11 +85,12 @@ export function Results({ origin, destination, onward, time: firstTime }: Search
       title={to.text}
       spokenTitle={to.spoken}
       eyebrow={joinWords([from, when], "fact", language)}
+      spokenEyebrow={joinWords([spokenFrom, when], "phrase", language)}
       actions={
         answer && (
           <IconButton
             icon={MapIcon}
-            label={t("title")}
+            label={t("map:title")}
             onPress={() => showJourney("/map", { search, answer, option: best })}
           />
         )

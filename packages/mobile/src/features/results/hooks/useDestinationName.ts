@@ -1,15 +1,7 @@
-import { useEndpointName } from "@/hooks/useEndpointName";
-import { useLanguage } from "@/i18n/i18n";
-import { isCurrentLocation } from "@/lib/endpoint";
 import type { ShownName } from "@/lib/shownName";
-import { stationWords } from "../lib/legWords";
 import type { Search } from "../lib/search";
+import { useDoorName } from "./useDoorName";
 
-/** Where a search's buses go. A station that the app suggested is called a station. */
-export function useDestinationName({ destination, onward }: Search): ShownName {
-  const language = useLanguage();
-  const endpointName = useEndpointName();
-  return onward && !isCurrentLocation(destination)
-    ? stationWords(destination, language)
-    : endpointName(destination);
+export function useDestinationName({ destination }: Search): ShownName {
+  return useDoorName(destination);
 }

@@ -1,8 +1,8 @@
 import type { RoutesReply } from "@sorosoro/contract";
 import { expect, test } from "vitest";
 import { LAST_BUS, LEAVE_NOW, type SearchTime } from "@/features/search-time/lib/searchTime";
-import { at } from "../../../../test/routeOptions";
-import { emptyReason } from "./emptyReason";
+import { at, byBus } from "../../../../test/routeOptions";
+import { emptyReason, nearestBusWords } from "./emptyReason";
 
 const operatorNames = { ja: "産交バス", en: "Sanko Bus" };
 
@@ -30,6 +30,18 @@ test("no departures is worded for the time that was searched", () => {
     "Nothing arrives in the 90 minutes before 5:00 tomorrow.",
   );
   expect(reasonFor(reply, LAST_BUS)).toBe("No more buses go there tonight.");
+});
+
+test("the nearest bus to an arrival time is never taken for one that is in time", () => {
+  const arrivingBy = (time: string) =>
+    nearestBusWords(
+      byBus(at("9:10"), at("9:40")),
+      { kind: "arriveBy", at: at(time) },
+      at("8:00"),
+      "en",
+    );
+  expect(arrivingBy("13:00")).toMatch(/^The last bus that is in time .* arrives at 9:40/);
+  expect(arrivingBy("9:00")).toContain("doesn’t arrive until 9:40");
 });
 
 test("a bus that must be booked names its operator", () => {

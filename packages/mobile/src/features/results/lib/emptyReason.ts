@@ -4,6 +4,7 @@ import {
   type Language,
   MAX_END_WALK_M,
   parseDay,
+  type RouteOption,
   type RoutesReply,
   startOfDay,
   WINDOW_MIN,
@@ -12,7 +13,8 @@ import type { SearchTime } from "@/features/search-time/lib/searchTime";
 import { dayAndTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
 import { shownName } from "@/lib/shownName";
-import { metreWords } from "./legWords";
+import { metreWords, rideWords } from "./legWords";
+import { firstRide } from "./rides";
 
 /** Why a search found nothing. Undefined when the server doesn't say: no reason is made up. */
 export function emptyReason(
@@ -43,6 +45,23 @@ export function emptyReason(
     case "short_walk":
       return t("shortWalk");
   }
+}
+
+/** The nearest way there. For an arrive-by search it is either much too early or too late. */
+export function nearestBusWords(
+  option: RouteOption,
+  time: SearchTime,
+  now: Instant,
+  language: Language,
+): string {
+  const t = i18n.getFixedT(language, "results", "empty");
+  const bus = {
+    stop: rideWords(firstRide(option), language).from.text,
+    time: dayAndTime(option.busDepart, now, language),
+    arrive: dayAndTime(option.arrive, now, language),
+  };
+  if (time.kind !== "arriveBy") return t("nextBus", bus);
+  return t(Date.parse(option.arrive) <= time.at ? "earlierBus" : "lateBus", bus);
 }
 
 function timetableReason(timetable: RoutesReply["timetable"], language: Language): string {

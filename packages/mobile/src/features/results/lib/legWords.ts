@@ -5,7 +5,7 @@ import { legNames } from "./legNames";
 import { minutesLate } from "./rides";
 
 /** Headsigns that already say "for": 六合駅行き, 富山駅方面, 三国駅（丸岡駅 経由）. 銀行 is a bank. */
-const COMPLETE_HEADSIGN = /([^銀]行|行き|ゆき|方面|循環|回り|まわり|経由)[)）]?$/;
+const COMPLETE_HEADSIGN = /([^銀]行|行き|ゆき|方面|循環|環状線|回り|まわり|経由)[)）]?$/;
 const ENGLISH_FOR = /^(for|to|bound for) /i;
 const SAYS_STATION = /駅$|\b(station|sta\.)$|^ga /i;
 
@@ -63,8 +63,8 @@ export function minuteWords(count: number, language: Language, isEstimated = fal
 
 export function metreWords(metres: number, language: Language, isEstimated = false): string {
   const t = i18n.getFixedT(language, "leg");
-  const amount = t("metres", { metres });
-  return isEstimated ? t("about", { amount }) : amount;
+  if (!isEstimated) return t("metres", { metres });
+  return t("about", { amount: t("metres", { metres: Math.ceil(metres / 10) * 10 }) });
 }
 
 export function wholeWalkWords(walk: NonNullable<RoutesReply["walk"]>, language: Language): string {

@@ -14,7 +14,7 @@ import { Screen } from "@/components/ui/screen/Screen";
 import { Section } from "@/components/ui/section/Section";
 import { outdateSearches } from "@/features/results/api/useRouteSearch";
 import { TimesFootnote } from "@/features/results/components/TimesFootnote";
-import { useDestinationName } from "@/features/results/hooks/useDestinationName";
+import { useDoorName } from "@/features/results/hooks/useDoorName";
 import { joinWords } from "@/features/results/lib/legWords";
 import { expectedDeparture } from "@/features/results/lib/rides";
 import { type Journey, showJourney, useJourney } from "@/features/results/store/journeyStore";
@@ -44,7 +44,7 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
   const queryClient = useQueryClient();
   const { marginMin, walkSpeedMpm } = useSettings();
   const { origin, destination, onward } = journey.search;
-  const title = useDestinationName(journey.search);
+  const title = useDoorName(destination);
 
   const { option, statuses } = useLiveOption(journey.option);
   const leaveBy = Date.parse(option.leaveBy);

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/card/Card";
 import { Text } from "@/components/ui/text/Text";
 import { IconLine } from "@/features/results/components/IconLine";
+import { useDoorName } from "@/features/results/hooks/useDoorName";
 import { joinWords, metreWords, minuteWords } from "@/features/results/lib/legWords";
-import { useEndpointName } from "@/hooks/useEndpointName";
 import { useNow } from "@/hooks/useNow";
 import { calendarDate, otherDay } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
@@ -24,14 +24,14 @@ interface Props {
 }
 
 /** An option from door to door. It reads whole without a connection; one only adds detail. */
-export function Timeline({ option, ...doors }: Props): ReactNode {
+export function Timeline({ option, origin, destination }: Props): ReactNode {
   const language = useLanguage();
-  const endpointName = useEndpointName();
+  const doors = { origin: useDoorName(origin), destination: useDoorName(destination) };
   const now = useNow(MINUTE_MS);
   const steps = timelineSteps(option);
 
   function nameOf({ door, names }: TimelineStep): ShownName {
-    return door ? endpointName(doors[door]) : shownName(names, language);
+    return door ? doors[door] : shownName(names, language);
   }
   function newDay(time: Instant, before: Instant): string | undefined {
     if (japanDay(time) === japanDay(before)) return undefined;

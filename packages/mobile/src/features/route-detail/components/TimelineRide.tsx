@@ -84,15 +84,13 @@ function RideSummary({ ride }: { ride: Leg }): ReactNode {
         <LineChip line={line.text} />
         {headsign && <TwoScripts name={headsign} />}
       </IconLine>
-      <Text variant="caption" color="secondary">
-        {joinWords([operator?.text, stops, fare], "fact", language)}
-      </Text>
-      {(bay ?? live) !== undefined && (
-        <View style={[styles.flow, styles.summary]}>
-          {bay !== undefined && <Badge tone="neutral" label={bay} />}
-          {live && <Badge tone={minutesLate(ride) === 0 ? "spare" : "tight"} label={live.text} />}
-        </View>
-      )}
+      <View style={[styles.flow, styles.summary]}>
+        {bay !== undefined && <Badge tone="neutral" label={bay} />}
+        {live && <Badge tone={minutesLate(ride) === 0 ? "spare" : "tight"} label={live.text} />}
+        <Text variant="caption" color="secondary">
+          {joinWords([operator?.text, stops, fare], "fact", language)}
+        </Text>
+      </View>
     </Spoken>
   );
 }
@@ -101,5 +99,5 @@ const styles = StyleSheet.create({
   summary: { rowGap: SPACE.xs },
   // Their touch targets already leave space around them.
   actions: { marginVertical: -SPACE.xs },
-  flow: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  flow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
 });

@@ -1,8 +1,11 @@
 export type CountdownPart = { value: number; unit: "day" | "hour" | "minute" | "second" };
 
-/** The two largest units of the time that is left. It rounds down: never more time than there is. */
+/**
+ * The two largest units of the time that is left. The second that has begun is not counted, so a
+ * tick gives the same reading whether it is punctual or a little late.
+ */
 export function countdownParts(remainingMs: number): CountdownPart[] {
-  const seconds = Math.max(0, Math.floor(remainingMs / 1000));
+  const seconds = Math.max(0, Math.ceil(remainingMs / 1000) - 1);
   const day: CountdownPart = { value: Math.floor(seconds / 86_400), unit: "day" };
   const hour: CountdownPart = { value: Math.floor(seconds / 3600) % 24, unit: "hour" };
   const minute: CountdownPart = { value: Math.floor(seconds / 60) % 60, unit: "minute" };
