@@ -10,11 +10,10 @@ import { IconButton } from "@/components/ui/icon-button/IconButton";
 import { Note } from "@/components/ui/note/Note";
 import { Screen } from "@/components/ui/screen/Screen";
 import { TimesFootnote } from "@/features/results/components/TimesFootnote";
-import { useDestinationName } from "@/features/results/hooks/useDestinationName";
+import { useDoorName } from "@/features/results/hooks/useDoorName";
 import { joinWords } from "@/features/results/lib/legWords";
 import { ContinueButton } from "@/features/route-detail/components/ContinueButton";
 import { Timeline } from "@/features/route-detail/components/Timeline";
-import { LEAVE_NOW } from "@/features/search-time/lib/searchTime";
 import { useLanguage } from "@/i18n/i18n";
 import { isCurrentLocation } from "@/lib/endpoint";
 import { now } from "@/store/clockStore";
@@ -41,7 +40,7 @@ function TripDetail({ trip, isTracked }: { trip: TrackedTrip; isTracked: boolean
   const { t } = useTranslation(["trip", "common", "leg", "map"]);
   const language = useLanguage();
   const { option, origin, destination, onward } = trip;
-  const title = useDestinationName({ origin, destination, onward, time: LEAVE_NOW });
+  const title = useDoorName(destination);
   const map = useTripMap(trip);
   const summary = [
     t("title"),
