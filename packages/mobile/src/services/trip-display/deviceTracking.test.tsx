@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { DeviceEventEmitter, Linking, Platform } from "react-native";
-import {
+import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidStyle,
@@ -221,12 +221,23 @@ describe("the set-off alert", () => {
 });
 
 describe("a tap on a notification", () => {
-  test("is kept until the screens are there, if it opened the app", async () => {
+  test("that opened the app is reported once", async () => {
     notifyKit.getInitialNotification.mockResolvedValueOnce({ notification: { id: "set-off" } });
     const { onNotificationTap } = deviceTracking();
-    await jest.advanceTimersByTimeAsync(0);
+    expect(notifyKit.getInitialNotification).not.toHaveBeenCalled();
     const listener = jest.fn();
     onNotificationTap(listener)();
+    onNotificationTap(listener);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(notifyKit.getInitialNotification).toHaveBeenCalledTimes(1);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test("in the background is kept until the screens are there", async () => {
+    const onBackgroundEvent = jest.spyOn(notifee, "onBackgroundEvent");
+    const { onNotificationTap } = deviceTracking();
+    await onBackgroundEvent.mock.calls[0][0]({ type: EventType.PRESS, detail: {} });
+    const listener = jest.fn();
     onNotificationTap(listener);
     expect(listener).toHaveBeenCalledTimes(1);
   });
