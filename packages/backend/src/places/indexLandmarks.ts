@@ -15,6 +15,8 @@ export interface Landmark extends Point {
 
 const BATCH_SIZE = 10_000;
 const CATEGORY_TRAITS: Partial<Record<Landmark["category"], number>> = Trait;
+/** Mapped as hospitals, airports and town halls, but not what a rider means by one. */
+const LESSER = /(?:科|医院|クリニック|診療所|滑空場|ヘリポート|出張所)$/;
 
 function placeId(landmarkId: string): string {
   return `landmark:${landmarkId}`;
@@ -23,7 +25,7 @@ function placeId(landmarkId: string): string {
 function entryOf({ id, lat, lon, names, otherNames, category }: Landmark): IndexEntry {
   return {
     record: { id: placeId(id), sort: "landmark", names, lat, lon },
-    prominence: PROMINENCE[category],
+    prominence: PROMINENCE[LESSER.test(names.ja) ? "other" : category],
     traits: CATEGORY_TRAITS[category],
     otherNames,
   };

@@ -66,7 +66,7 @@ export const PLACE_WORDS: readonly PlaceWord[] = [
     Trait.hospital,
     "病院, 医療センター, 医院, 診療所, クリニック",
     "byoin, hospital, medical center, clinic",
-    "びょういん, benh vien, phong kham",
+    "びょういん, benh vien, bv, phong kham",
   ),
   word(
     Trait.airport,
@@ -117,6 +117,13 @@ export const PLACE_WORDS: readonly PlaceWord[] = [
     "赤十字病院, 日赤病院",
     "sekijujibyoin, nissekibyoin, red cross hospital",
     "benh vien chu thap do",
+  ),
+  word(0, "大学病院, 大学医学部附属病院", "daigakubyoin, university hospital", "benh vien dai hoc"),
+  word(
+    0,
+    "市民病院, 市立病院",
+    "shiminbyoin, city hospital",
+    "municipal hospital, benh vien thanh pho",
   ),
   word(0, "城", "jo, castle", "lau dai, thanh"),
   word(0, "公園", "koen, park", "cong vien"),

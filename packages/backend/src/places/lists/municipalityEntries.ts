@@ -1,5 +1,6 @@
 import type { Point } from "@sorosoro/contract";
 import { prefectureNames } from "../../core/prefectures";
+import { remember } from "../../core/remember";
 import { toHiragana } from "../../core/romanise";
 import type { IndexEntry } from "../indexEntry";
 import { soundKey } from "../keys/soundKey";
@@ -76,9 +77,7 @@ export function municipalityEntries(
           .slice(0, at + 1)
           .map(({ ja }) => ja)
           .join("");
-        const area = areas.get(id) ?? { part, points: [] };
-        areas.set(id, area);
-        return area;
+        return remember(areas, id, () => ({ part, points: [] }));
       }),
     ]),
   );

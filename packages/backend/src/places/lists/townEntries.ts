@@ -1,5 +1,6 @@
 import { number2kanji } from "@geolonia/japanese-numeral";
 import type { Names, Point } from "@sorosoro/contract";
+import { remember } from "../../core/remember";
 import { romanise, toHiragana } from "../../core/romanise";
 import type { IndexEntry } from "../indexEntry";
 import { Trait } from "../keys/placeWords";
@@ -47,13 +48,12 @@ export function addTownRow(towns: Map<string, Town>, row: TownRow, position: Poi
   const chome = CHOME.exec(name);
   const ja = name.slice(0, chome?.index);
   const id = `${row.市区町村コード}:${ja}`;
-  const town = towns.get(id) ?? {
+  const town = remember(towns, id, () => ({
     municipality: row.市区町村コード,
     names: { ja },
     chomes: [],
     hamlets: [],
-  };
-  towns.set(id, town);
+  }));
   if (!town.names.kana) town.names = namesOf(ja, row);
 
   if (hamlet) town.hamlets.push({ position, name: (chome?.[0] ?? "") + hamlet });
@@ -114,8 +114,7 @@ function entriesOf(town: Town, borrowed: readonly string[]): IndexEntry[] {
 export function townEntries(towns: ReadonlyMap<string, Town>): IndexEntry[] {
   const readings = new Map<string, Set<string>>();
   for (const { names } of towns.values()) {
-    if (names.en)
-      readings.set(names.ja, (readings.get(names.ja) ?? new Set<string>()).add(names.en));
+    if (names.en) remember(readings, names.ja, () => new Set()).add(names.en);
   }
   return [...towns.values()].flatMap((town) => {
     const borrowed = town.names.en ? [] : [...(readings.get(town.names.ja) ?? [])];

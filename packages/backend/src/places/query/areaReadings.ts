@@ -23,7 +23,9 @@ export function isUnmarked({ doubt }: Reading): boolean {
   return doubt >= DOUBT.unmarkedArea;
 }
 
-function isTooLong(areaName: string): boolean {
+/** Saves folding the many fronts and ends of a query that can't be an area's name. */
+function isNoArea(areaName: string): boolean {
+  if (/\d/.test(areaName)) return true;
   if (/\p{sc=Han}/u.test(areaName)) return areaName.length > MAX_AREA_LENGTH.written;
   return areaName.length > (/[a-z]/.test(areaName) ? MAX_AREA_LENGTH.latin : MAX_AREA_LENGTH.kana);
 }
@@ -43,7 +45,7 @@ function narrow(
   const halves = [trimBreaks(wider.name.slice(0, cut)), wider.name.slice(cut)];
   const [areaName, name] = side === "front" ? halves : halves.reverse();
   const spaced = wider.name[cut - 1] === " ";
-  if (isTooLong(areaName) || (areaName.length < 2 && !spaced)) return [];
+  if (isNoArea(areaName) || (areaName.length < 2 && !spaced)) return [];
   const named = gazetteer.areaNamed(areaName);
   const area = named?.codes.filter((code) => wider.area?.includes(code) ?? true);
   if (!named || !area?.length) return [];

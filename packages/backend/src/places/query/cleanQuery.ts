@@ -1,3 +1,4 @@
+import { MAX_KEY_LENGTH } from "../keys/nameKeys";
 import { withoutDiacritics } from "../keys/soundKey";
 
 const DASH = /[\p{Pd}−─]|(?<=[\d一二三四五六七八九十〇])ー/gu;
@@ -11,6 +12,7 @@ const UNWRITTEN_JO =
 /** Lower-case words and hyphens with single spaces, without diacritics, postcode or country. */
 export function cleanQuery(query: string): string {
   return withoutDiacritics(query.normalize("NFKC").toLowerCase())
+    .slice(0, MAX_KEY_LENGTH)
     .replace(/[\p{Cf}\p{M}'’]/gu, "")
     .replace(DASH, "-")
     .replace(/(?<=\d) ?- ?(?=\d)/g, "-")

@@ -1,4 +1,5 @@
 import type { Names } from "@sorosoro/contract";
+import { remember } from "../../core/remember";
 import { soundKey } from "../keys/soundKey";
 import { withoutParticles, writtenKey } from "../keys/writtenKey";
 import { type AreaName, prefectureOf, type StoredMunicipality } from "../municipalities";
@@ -59,9 +60,7 @@ export function createGazetteer(municipalities: readonly StoredMunicipality[]): 
   const parts = new Map<string, { part: AreaName; codes: number[] }>();
   for (const { code, parts: own } of municipalities) {
     for (const part of own) {
-      const known = parts.get(part.ja + part.stem) ?? { part, codes: [] };
-      known.codes.push(code);
-      parts.set(part.ja + part.stem, known);
+      remember(parts, part.ja + part.stem, () => ({ part, codes: [] })).codes.push(code);
     }
   }
 
@@ -69,13 +68,10 @@ export function createGazetteer(municipalities: readonly StoredMunicipality[]): 
   for (const { part, codes } of parts.values()) {
     const names = areaNames(part);
     const add = (name: string, marked: boolean): void => {
-      const key = areaKey(name);
-      const known = areas.get(key) ?? { codes: [], stems: [], marked };
-      areas.set(key, {
-        codes: [...new Set([...known.codes, ...codes])],
-        stems: [...new Set([...known.stems, names.bare[0]])],
-        marked: known.marked || marked,
-      });
+      const area = remember(areas, areaKey(name), () => ({ codes: [], stems: [], marked }));
+      area.codes.push(...codes.filter((code) => !area.codes.includes(code)));
+      if (!area.stems.includes(names.bare[0])) area.stems.push(names.bare[0]);
+      area.marked ||= marked;
     };
     for (const name of names.marked) add(name, true);
     for (const name of names.bare) add(name, false);

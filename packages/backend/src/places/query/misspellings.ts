@@ -36,7 +36,7 @@ function misspeltSounds(name: string, letters: string, ending: string): Spelling
     ? edits(Array.from(letters), LETTERS)
     : edits(morae.map(lettersOf), MORAE);
   const keys = new Set(Array.from(spellings, (spelling) => foldSpelling(spelling + ending)));
-  return [{ keys: [...keys].filter(({ length }) => length >= LENGTH.min), prefix: false }];
+  return [{ keys: [...keys].filter(Boolean), prefix: false }];
 }
 
 /** There are too many kanji to try, so these leave a gap for any one but the first. */

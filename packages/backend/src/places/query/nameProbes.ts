@@ -88,7 +88,11 @@ function translatedProbes(reading: Reading, { stem, word }: Split, gazetteer: Ga
   const doubted = { ...reading, doubt: reading.doubt + DOUBT.placeWord };
   if (!word.trait) return lookUp(names, doubted, 0);
   const [named, begun] = lookUp([stem], doubted, word.trait);
-  return [...lookUp(names, doubted, 0), named, { ...begun, score: begun.score - DOUBT.wordsApart }];
+  return [
+    ...lookUp(names, doubted, 0),
+    { ...named, traits: named.traits | Trait.whole },
+    { ...begun, score: begun.score - DOUBT.wordsApart },
+  ];
 }
 
 /** "Bệnh viện" alone asks for any hospital, and "đại học" for any name that ends in 大学. */

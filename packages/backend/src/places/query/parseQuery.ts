@@ -1,10 +1,11 @@
+import { remember } from "../../core/remember";
 import { nameKeys } from "../keys/nameKeys";
 import { Trait } from "../keys/placeWords";
 import { MATCH_SCORE } from "../ranking";
 import { type AddressReading, addressProbes, addressReadings } from "./addressProbes";
 import { areaReadings, cutsOf, isUnmarked, type Reading } from "./areaReadings";
 import { cleanQuery } from "./cleanQuery";
-import type { Gazetteer } from "./gazetteer";
+import type { Area, Gazetteer } from "./gazetteer";
 import { misspellings } from "./misspellings";
 import { nameProbes, splitPlaceWord } from "./nameProbes";
 import type { Probe } from "./probe";
@@ -72,7 +73,18 @@ function worthSending(probes: Probe[]): Probe[] {
   return probes.filter(({ keys }) => keys.length > 0);
 }
 
-export function parseQuery(query: string, gazetteer: Gazetteer): ParsedQuery {
+/** The readings of one query ask about the same few names again and again. */
+function remembering(gazetteer: Gazetteer): Gazetteer {
+  const known = new Map<string, Area | null>();
+  return {
+    ...gazetteer,
+    areaNamed: (name) =>
+      remember(known, name, () => gazetteer.areaNamed(name) ?? null) ?? undefined,
+  };
+}
+
+export function parseQuery(query: string, areas: Gazetteer): ParsedQuery {
+  const gazetteer = remembering(areas);
   const text = cleanQuery(query);
   const readings = areaReadings(text, gazetteer);
   const addresses = addressReadings(text, gazetteer);
