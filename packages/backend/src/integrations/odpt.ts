@@ -31,6 +31,8 @@ type Upload = z.infer<typeof uploadSchema>;
 
 const datasetSchema = namedSchema.extend({
   license_type: textSchema.nullable(),
+  /** A publisher's own terms, which then apply in place of the type's. */
+  license_name_ja: textSchema.nullish(),
   dataresource: z.array(uploadSchema).nullish(),
   trip_update: liveSchema,
   alert: liveSchema,
@@ -67,7 +69,7 @@ function listedFeed(files: string, owner: Organisation, dataset: Dataset, today:
       title: namesOf(dataset),
       publisher: namesOf(owner),
       distributor: ODPT_ASSOCIATION,
-      licence: openLicence(dataset.license_type ?? ""),
+      licence: openLicence(dataset.license_name_ja || dataset.license_type || ""),
       url: owner.url_ja,
     },
     files: [

@@ -54,6 +54,14 @@ describe("ODPT", () => {
     expect(await readLiveUrls(database)).toEqual(new Map([["odpt/Town/a", [`${url}/trips`]]]));
   });
 
+  test("skips a dataset that has terms of its own", async () => {
+    list("ccby4", "CC BY 4.0", [{ label: "a", license_name_ja: "独自ライセンス" }]);
+    list("cc0", "CC0", []);
+    expect(await sync({ environment })).toEqual({
+      "odpt/Town/a": expect.stringMatching(/^skipped/),
+    });
+  });
+
   test("looks again on the day that an upload takes effect, and not before", async () => {
     list("ccby4", "CC BY 4.0", [
       { label: "a", dataresource: [UPLOAD, { ...UPLOAD, start_at: "2026-10-01" }] },
