@@ -2,10 +2,14 @@
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
+import { checkedApiUrl } from "./src/config/apiUrl";
 import { COLORS } from "./src/theme/tokens";
 
 const APP_ID = process.env.APP_ID ?? "app.sorosoro";
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+
+// Stops the build, where the app's own check could only stop its first launch.
+if (process.env.NODE_ENV === "production") checkedApiUrl(process.env.EXPO_PUBLIC_API_URL, true);
 
 /** What the system itself shows, in the phone's language: the app's name and its one prompt. */
 const SYSTEM_WORDS = {
@@ -72,7 +76,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "react-native-edge-to-edge",
     // Makes a widget extension of targets/trip-widget.
     "@bacons/apple-targets",
