@@ -1,7 +1,7 @@
 import type { OnProgress } from "../core/progress";
 import type { Edition } from "./edition";
 import { readAgencies } from "./gtfs/agencies";
-import { readServices } from "./gtfs/calendar";
+import { readCalendar } from "./gtfs/calendar";
 import { readFares } from "./gtfs/fares";
 import { withFeedArchive } from "./gtfs/feedArchive";
 import { type Credit, readFeedInfo } from "./gtfs/feedInfo";
@@ -42,7 +42,7 @@ async function readTables(tables: FeedTables): Promise<FeedContent> {
   const info = await readFeedInfo(tables, agencies.values()[0]);
   const stops = await readStops(tables, translate);
   const routes = await readRoutes(tables, agencies, translate);
-  const services = await readServices(tables);
+  const { services, countStrayDates } = await readCalendar(tables);
   const trips = await readTrips(tables, routes, services);
   const frequencies = await readFrequencies(tables, trips.records);
   const { groups, ...losses } = groupTrips(
@@ -51,7 +51,9 @@ async function readTables(tables: FeedTables): Promise<FeedContent> {
     await readStopTimes(tables, trips.records, stops),
     frequencies,
   );
-  const period = periodOf(new Set(trips.records.values().map(({ service }) => service)), info);
+  const usedServices = new Set(trips.records.values().map(({ service }) => service));
+  countStrayDates(usedServices);
+  const period = periodOf(usedServices, info);
 
   const network = buildNetwork(groups, {
     headsignsOf: headsignsWith(translate),

@@ -19,6 +19,8 @@ interface LineOutline {
   name: string;
   operator: Operator;
   isBus: boolean;
+  /** As in a `Service`. */
+  weekdays: number;
   patterns: Pattern[];
   stops: Set<number>;
   trips?: Set<string>;
@@ -31,6 +33,7 @@ interface Outline {
   lines: LineOutline[];
 }
 
+const ANY_DAY = 0b111_1111;
 const NEARLY_ALL = 0.8;
 /** Two networks of this many stops don't coincide unless they are one. */
 const LARGE_NETWORK = 50;
@@ -57,10 +60,14 @@ function outlineOf(edition: Edition, numberOf: (pole: Pole) => number): Outline 
       name: stopNameKey(names.ja),
       operator: edition.operators[operator],
       isBus: mode === "bus",
+      weekdays: 0,
       patterns: [],
       stops: new Set(),
     }));
     line.patterns.push(pattern);
+    for (const service of pattern.services) {
+      line.weekdays |= edition.services[service].weekdays || ANY_DAY;
+    }
     for (const pole of pattern.poles) line.stops.add(stops[pole]);
   }
   return { stops, lines: [...lines.values()] };
@@ -112,15 +119,16 @@ function isSameNetwork(a: Outline, b: Outline): boolean {
 }
 
 /**
- * Two lines are one if they have most of their stops in common and two of these three: operator,
- * name, trips. Two editions are one timetable if that holds for half the lines of each.
+ * Two lines are one if they share most of their stops, a day of the week, and two of these three:
+ * operator, name, trips. Two editions are one timetable if that holds for half the lines of each.
  */
 function compare(a: Outline, b: Outline): Likeness {
   const matched = new Set<LineOutline>();
   const sharedLines: LinePair[] = [];
   for (const line of a.lines) {
     for (const other of b.lines) {
-      if (line.isBus !== other.isBus || shareInCommon(line.stops, other.stops) <= 0.5) continue;
+      if (line.isBus !== other.isBus || !(line.weekdays & other.weekdays)) continue;
+      if (shareInCommon(line.stops, other.stops) <= 0.5) continue;
       const sameTrips = shareInCommon(tripsOf(line, a), tripsOf(other, b)) >= NEARLY_ALL;
       const signs = [
         isSameOperator(line.operator, other.operator),

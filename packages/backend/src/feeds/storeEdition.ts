@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { DAY_MS, formatDay, type Instant, japanDay } from "@sorosoro/contract";
+import { type Day, DAY_MS, formatDay, type Instant, japanDay } from "@sorosoro/contract";
 import { Op, type Transaction } from "sequelize";
 import { copyRows } from "../core/copyRows";
 import type { Database } from "../core/database";
@@ -28,6 +28,8 @@ export interface StoreReport extends StoredEdition {
   outcome: "added" | "replaced" | "unchanged";
   /** Other feeds in which a new edition's timetable was found. */
   sameTimetable: string[];
+  /** The day on which a later edition of its feed begins, if that is before its own end. */
+  yieldsOn?: Day;
 }
 
 type Neighbour = StoredEdition & Likeness;
@@ -43,9 +45,8 @@ async function findNeighbours(
 ): Promise<Neighbour[]> {
   const likenessTo = likenessOf(edition);
   const neighbours: Neighbour[] = [];
-  for (const near of await findEditions(database, transaction, {
-    squares: { [Op.overlap]: squares },
-  })) {
+  const nearby = await findEditions(database, transaction, { squares: { [Op.overlap]: squares } });
+  for (const near of nearby) {
     const other = await unpackEdition(await readPackedEdition(database, transaction, near.id));
     neighbours.push({ ...near, ...likenessTo(other) });
   }
@@ -90,9 +91,15 @@ export async function storeEdition(
         ? choice.feedId
         : await chooseFeedId(database, transaction, choice.name, summary, feedsThatAre("similar"));
     const siblings = await findEditions(database, transaction, { feedId });
-    const sameTimetable = feedsThatAre("same").filter((other) => other !== feedId);
+    const others = {
+      sameTimetable: feedsThatAre("same").filter((other) => other !== feedId),
+      yieldsOn: siblings
+        .map((sibling) => sibling.firstDay)
+        .sort((a, b) => a - b)
+        .find((day) => firstDay < day && day <= lastDay),
+    };
     const replaced = siblings.find((sibling) => sibling.firstDay === firstDay);
-    if (replaced?.digest === digest) return { ...replaced, outcome: "unchanged", sameTimetable };
+    if (replaced?.digest === digest) return { ...replaced, outcome: "unchanged", ...others };
 
     if (replaced) await drop([replaced]);
     await feeds.upsert({ id: feedId }, { transaction });
@@ -117,6 +124,6 @@ export async function storeEdition(
     const stored = { ...facts, id, firstDay, lastDay };
     await drop(longSuperseded([...siblings.filter((each) => each !== replaced), stored], now));
     await markDataChanged(database, transaction);
-    return { ...stored, outcome: replaced ? "replaced" : "added", sameTimetable };
+    return { ...stored, outcome: replaced ? "replaced" : "added", ...others };
   });
 }

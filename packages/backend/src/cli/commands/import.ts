@@ -19,6 +19,9 @@ function describe(report: ImportReport): string {
     `${OUTCOMES[report.outcome]} ${report.feedId}, ${period}${expired}`,
     `${summary.publisher.name}: ${counted(summary.lineCount, "line")}, ${counted(summary.poleCount, "stop")}, ${counted(summary.tripCount, "trip")}`,
   ];
+  if (report.yieldsOn !== undefined) {
+    lines.push(`A later edition of this feed takes over on ${formatDay(report.yieldsOn)}.`);
+  }
   if (sameTimetable.length > 0) {
     lines.push(`The same timetable as ${sameTimetable.join(", ")}: each day uses only the newest.`);
   }

@@ -1,4 +1,4 @@
-import { InputError } from "../../core/inputError";
+import { InputError, quote } from "../../core/inputError";
 import type { Service } from "../edition";
 import type { FeedTables } from "./feedTables";
 import { DATE, FLAG, wholeNumber } from "./fieldValues";
@@ -19,7 +19,12 @@ function readWeek(row: Row): Service {
   return { weekdays, firstDay, lastDay, added: [], removed: [] };
 }
 
-async function readExceptions(tables: FeedTables, services: Records<Service>): Promise<void> {
+/** Returns the services that calendar.txt lacks, each with the row that first names it. */
+async function readExceptions(
+  tables: FeedTables,
+  services: Records<Service>,
+): Promise<Map<Service, Row>> {
+  const onlyDated = new Map<Service, Row>();
   let balance = 0;
   let firstError: RowError | undefined;
   await tables.read(
@@ -33,7 +38,9 @@ async function readExceptions(tables: FeedTables, services: Records<Service>): P
       const day = row.required("date", DATE);
       const list = row.required("exception_type", EXCEPTION_TYPE) === ADDED ? "added" : "removed";
       if (!services.byId.has(id)) {
-        services.byId.set(id, { weekdays: 0, firstDay: 0, lastDay: -1, added: [], removed: [] });
+        const service = { weekdays: 0, firstDay: 0, lastDay: -1, added: [], removed: [] };
+        services.byId.set(id, service);
+        onlyDated.set(service, row);
       }
       services.get(id)?.[list].push(day);
       balance++;
@@ -45,9 +52,16 @@ async function readExceptions(tables: FeedTables, services: Records<Service>): P
   );
   // Skipping these rows loses no trip, so nothing else would stop a feed with no holidays left.
   if (firstError && balance <= 0) throw new InputError(firstError.message);
+  return onlyDated;
 }
 
-export async function readServices(tables: FeedTables): Promise<Records<Service>> {
+interface Calendar {
+  services: Records<Service>;
+  /** Dates for an id that no other file knows are likely a misspelt holiday, so they count as bad. */
+  countStrayDates(used: ReadonlySet<Service>): void;
+}
+
+export async function readCalendar(tables: FeedTables): Promise<Calendar> {
   if (!tables.has("calendar.txt") && !tables.has("calendar_dates.txt")) {
     throw new InputError("calendar.txt and calendar_dates.txt are both missing");
   }
@@ -57,7 +71,7 @@ export async function readServices(tables: FeedTables): Promise<Records<Service>
     { file: "calendar.txt", id: "service_id", columns, optional: true },
     readWeek,
   );
-  await readExceptions(tables, services);
+  const onlyDated = await readExceptions(tables, services);
 
   const ids = [...services.byId.keys()];
   const implied = impliedHolidays(ids);
@@ -69,5 +83,14 @@ export async function readServices(tables: FeedTables): Promise<Records<Service>
       service[list] = [...new Set(service[list])].sort((a, b) => a - b);
     }
   }
-  return services;
+  return {
+    services,
+    countStrayDates(used) {
+      for (const [service, row] of onlyDated) {
+        if (used.has(service)) continue;
+        const id = quote(row.text("service_id"));
+        tables.count(row.fault(`service_id ${id} is not in calendar.txt, and no trip has it`));
+      }
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import { quote } from "../../core/inputError";
 import { remember } from "../../core/remember";
 import { fareIndex, UNKNOWN_FARE } from "../rideFare";
 import { type Agency, agencyOf } from "./agencies";
@@ -13,9 +14,10 @@ import { type Fare, type FareRule, Tariff } from "./tariff";
 export type FaresOf = (route: Route, zones: string[]) => Uint16Array | undefined;
 
 function readFare(row: Row, agencies: Records<Agency>): Fare {
-  const inYen = /^(JPY)?$/i.test(row.text("currency_type"));
+  const currency = row.text("currency_type").normalize("NFKC");
+  if (!/^(JPY|円|)$/i.test(currency)) row.refuse(`currency_type ${quote(currency)} is not JPY`);
   return {
-    yen: inYen ? Math.min(row.required("price", YEN), UNKNOWN_FARE) : UNKNOWN_FARE,
+    yen: Math.min(row.required("price", YEN), UNKNOWN_FARE),
     agency: row.text("agency_id") ? agencyOf(row, agencies) : undefined,
   };
 }

@@ -1,5 +1,5 @@
 import type { Day } from "@sorosoro/contract";
-import { InputError } from "../../core/inputError";
+import { remember } from "../../core/remember";
 import type { Agency } from "./agencies";
 import type { FeedTables } from "./feedTables";
 import { DATE } from "./fieldValues";
@@ -23,27 +23,38 @@ function credit(name: string, url: string): Credit {
 }
 
 export async function readFeedInfo(tables: FeedTables, agency: Agency): Promise<FeedInfo> {
-  const operatorName = agency.operator.names.ja;
-  const info: FeedInfo = { publisher: credit(operatorName, agency.url), attributions: [] };
+  let name = "";
+  let url = "";
+  // A feed that was merged from several has a row for each.
+  let firstDay = Infinity;
+  let lastDay = -Infinity;
   await tables.read(
-    { file: "feed_info.txt", columns: [], optional: true },
+    { file: "feed_info.txt", columns: ["feed_publisher_name"], optional: true },
     (row) => {
-      info.publisher = credit(
-        row.text("feed_publisher_name") || operatorName,
-        row.text("feed_publisher_url") || agency.url,
-      );
-      info.firstDay = row.optional("feed_start_date", DATE);
-      info.lastDay = row.optional("feed_end_date", DATE);
+      name ||= row.text("feed_publisher_name");
+      url ||= row.text("feed_publisher_url");
+      firstDay = Math.min(firstDay, row.optional("feed_start_date", DATE) ?? firstDay);
+      lastDay = Math.max(lastDay, row.optional("feed_end_date", DATE) ?? lastDay);
     },
     (_row, error) => {
       // Every trip depends on these dates.
-      throw new InputError(error.message);
+      throw error;
     },
   );
-  await tables.read({ file: "attributions.txt", columns: [], optional: true }, (row) => {
-    info.attributions.push(
-      credit(row.requiredText("organization_name"), row.text("attribution_url")),
-    );
-  });
-  return info;
+
+  // The table may repeat an organisation for every route or trip.
+  const attributions = new Map<string, Credit>();
+  await tables.read(
+    { file: "attributions.txt", columns: ["organization_name"], optional: true },
+    (row) => {
+      const organisation = row.requiredText("organization_name");
+      remember(attributions, organisation, () => credit(organisation, row.text("attribution_url")));
+    },
+  );
+  return {
+    publisher: credit(name || agency.operator.names.ja, url || agency.url),
+    attributions: [...attributions.values()],
+    ...(Number.isFinite(firstDay) && { firstDay }),
+    ...(Number.isFinite(lastDay) && { lastDay }),
+  };
 }

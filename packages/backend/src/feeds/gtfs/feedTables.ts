@@ -33,8 +33,9 @@ function readHeader({ file, columns }: Table, cells: string[], line: number): Ma
   }
   const missing = columns.find((column) => !header.has(column));
   if (!missing) return header;
-  const hint = /[;\t|]/.test(cells[0]) ? ": separate the columns with commas" : "";
-  throw new InputError(`${file} line ${line}: the header has no ${missing} column${hint}`);
+  const fault = `${file} line ${line}: the header has no ${missing} column`;
+  if (columns.some((column) => header.has(column))) throw new InputError(fault);
+  throw new InputError(`${fault}: the first row must name the columns, with commas between them`);
 }
 
 /** Reads a feed's tables row by row, and keeps count of the rows that it has to skip. */

@@ -5,6 +5,7 @@ export const LIMITS = {
   "MB of text": 1024,
   "rows in one file": 10_000_000,
   "ids in one file": 1_000_000,
+  routes: 10_000,
   "stops in one trip": 1000,
   "trips from frequencies.txt": 1_000_000,
   "fares between pairs of stops": 50_000_000,

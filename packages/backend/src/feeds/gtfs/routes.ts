@@ -3,6 +3,7 @@ import type { Line } from "../edition";
 import { type Agency, agencyOf } from "./agencies";
 import type { FeedTables } from "./feedTables";
 import { COUNT } from "./fieldValues";
+import { checkLimit } from "./limits";
 import { lineName } from "./lineName";
 import { readRecords, type Records } from "./records";
 import type { Translate } from "./translations";
@@ -33,12 +34,12 @@ const MODES: [first: number, last: number, mode?: Line["mode"]][] = [
   [1000, 1799],
 ];
 
-export function readRoutes(
+export async function readRoutes(
   tables: FeedTables,
   agencies: Records<Agency>,
   translate: Translate,
 ): Promise<Records<Route>> {
-  return readRecords(
+  const routes = await readRecords(
     tables,
     { file: "routes.txt", id: "route_id", columns: ["route_id", "route_type"] },
     (row, id): Route => {
@@ -56,4 +57,6 @@ export function readRoutes(
       return { id, mode, routeType, names, agency: agencyOf(row, agencies) };
     },
   );
+  checkLimit("routes", routes.byId.size, "routes.txt");
+  return routes;
 }

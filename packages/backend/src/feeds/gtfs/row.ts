@@ -34,7 +34,11 @@ export class Row {
     return this.optional(column, type) ?? this.refuse(`${column} is empty`);
   }
 
+  fault(cause: string): RowError {
+    return new RowError(this.file, this.line, cause);
+  }
+
   refuse(cause: string): never {
-    throw new RowError(this.file, this.line, cause);
+    throw this.fault(cause);
   }
 }

@@ -63,6 +63,15 @@ function agreedFare(fits: Fit[]): number {
   return standing.every((fit) => fit.yen === yen) ? yen : UNKNOWN_FARE;
 }
 
+/** Rows for the same rides become one offer, however many there are. */
+function withFare(offers: Offer[], fare: Fare): Offer[] {
+  const rival = offers.findIndex(({ zones, agency }) => !zones && agency === fare.agency);
+  if (rival < 0) return offers.concat(fare);
+  return offers[rival].yen === fare.yen
+    ? offers
+    : offers.with(rival, { ...fare, yen: UNKNOWN_FARE });
+}
+
 function isFor({ agency }: Fare, route: Route): boolean {
   return !agency || agency === route.agency;
 }
@@ -70,7 +79,7 @@ function isFor({ agency }: Fare, route: Route): boolean {
 /** A feed's fare rules, by route, origin and destination. */
 export class Tariff {
   private readonly offers: ByKey<ByKey<ByKey<Offer[]>>> = new Map();
-  private readonly zoneOffers = new Map<Fare, ByKey<Offer>>();
+  private readonly zonesByFare = new Map<Fare, ByKey<Set<string>>>();
   private readonly agenciesWithRules = new Set<Agency | undefined>();
 
   constructor(private readonly fares: Fare[]) {}
@@ -79,18 +88,17 @@ export class Tariff {
     this.agenciesWithRules.add(fare.agency);
     const byOrigin = remember(this.offers, route, () => new Map());
     const byDestination = remember(byOrigin, origin, () => new Map());
-    const file = (offer: Offer): Offer => {
-      const offers = byDestination.get(destination);
-      if (offers) offers.push(offer);
-      else byDestination.set(destination, [offer]);
-      return offer;
-    };
-    if (!contains) return void file(fare);
+    const offers: Offer[] = byDestination.get(destination) ?? [];
+    if (!contains) return void byDestination.set(destination, withFare(offers, fare));
 
     // The rows of one fare list its zones between them.
-    const ofFare = remember(this.zoneOffers, fare, () => new Map());
-    const key = [route, origin, destination].join("\0");
-    remember(ofFare, key, () => file({ ...fare, zones: new Set() })).zones?.add(contains);
+    const ofFare = remember(this.zonesByFare, fare, () => new Map());
+    remember(ofFare, [route, origin, destination].join("\0"), () => {
+      const zones = new Set<string>();
+      offers.push({ ...fare, zones });
+      byDestination.set(destination, offers);
+      return zones;
+    }).add(contains);
   }
 
   /** Gives the fare between two calls of a trip that passes through these zones. */

@@ -79,6 +79,14 @@ describe("a bad row costs only its own trip", () => {
   });
 });
 
+test("dates for a misspelt service are counted, since a holiday would pass unnoticed", async () => {
+  const files = { "calendar_dates.txt": "service_id,date,exception_type\nDaily,20260504,2" };
+  const { omissions } = await readFeed(writeFeed({ trips: SOUND, files }));
+  expect(omissions.badRows.examples).toEqual([
+    'calendar_dates.txt line 2: service_id "Daily" is not in calendar.txt, and no trip has it',
+  ]);
+});
+
 describe("a bad file is refused with its name, line and cause", () => {
   const edited = (name, from, to) => ({ [name]: FILES[name].replaceAll(from, to) });
 
@@ -91,7 +99,11 @@ describe("a bad file is refused with its name, line and cause", () => {
     [{ "stops.txt": Buffer.from([0x8f, 0x61]) }, "stops.txt is not UTF-8 text"],
     [edited("stops.txt", "stop_lat", "lat"), "stops.txt line 1: the header has no stop_lat column"],
     [edited("stops.txt", "stop_lon", "stop_lat"), 'stops.txt line 1: two columns are "stop_lat"'],
-    [edited("stops.txt", ",", ";"), "separate the columns with commas"],
+    [edited("stops.txt", ",", ";"), "with commas between them"],
+    [
+      { "feed_info.txt": "提供情報\nfeed_publisher_name\n市" },
+      "the first row must name the columns",
+    ],
     [edited("stops.txt", "B,B", 'B,"B'), "stops.txt line 3: a quote is never closed"],
     [
       edited("agency.txt", "Asia/Tokyo", "Asia/Hanoi"),

@@ -1,4 +1,4 @@
-import { DAY_MS, formatDay } from "@sorosoro/contract";
+import { DAY_MS, formatDay, parseDay } from "@sorosoro/contract";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { writeFeed, writeFiles } from "../../../test/feedFiles";
 import { createTestDatabase } from "../../../test/testDatabase";
@@ -128,7 +128,10 @@ describe("editions of one feed", () => {
     const corrected = "1: A 08:01, B 08:11";
     await load(CURRENT);
     await load(NEXT);
-    expect(await load({ ...CURRENT, trips: [corrected] })).toMatchObject({ outcome: "replaced" });
+    expect(await load({ ...CURRENT, trips: [corrected] })).toMatchObject({
+      outcome: "replaced",
+      yieldsOn: parseDay("2027-04-01"),
+    });
     expect(await loadEditions(database)).toHaveLength(2);
     expect(await runningOn()).toEqual([corrected]);
     expect(await runningOn("2027-04-01")).toEqual([NEW]);
@@ -256,6 +259,12 @@ test("an operator's day and night feeds both run, on the very same stops", async
   await load({ trips: [OLD] }, "day.zip");
   await load({ trips: [OTHER] }, "night.zip");
   expect(await runningOn()).toEqual([OLD, OTHER]);
+});
+
+test("a line's weekday and Sunday feeds both run", async () => {
+  await load({ trips: [OLD.replace(":", " service_id=weekday:")] }, "weekday.zip");
+  await load({ trips: [NEW.replace(":", " service_id=sunday:")] }, "sunday.zip");
+  expect([await runningOn("2026-06-05"), await runningOn("2026-06-07")]).toEqual([[OLD], [NEW]]);
 });
 
 test.each([

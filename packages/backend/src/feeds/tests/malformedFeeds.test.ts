@@ -98,10 +98,12 @@ function expectSound(edition) {
 }
 
 test("a damaged table gives a sound edition, or a refusal that names a file", async () => {
+  const path = writeFiles({});
   const outcomes = { loaded: 0, refused: 0 };
   await fc.assert(
     fc.asyncProperty(fc.array(damage, { minLength: 1, maxLength: 3 }), async (damages) => {
-      const result = await readFeed(writeFiles(damaged(damages))).catch((error) => error);
+      writeFileSync(path, zipOf(damaged(damages)));
+      const result = await readFeed(path).catch((error) => error);
       if (result instanceof Error) {
         expect(result).toBeInstanceOf(InputError);
         expect(result.message).toMatch(/^\P{Cc}*\.txt\P{Cc}{0,500}$/u);
