@@ -1,12 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { openDatabase } from "../src/core/database";
+import { readDatabaseUrl } from "../src/core/settings";
 import { migrate } from "../src/migrations";
 
-const SERVER_URL =
-  process.env.DATABASE_URL ?? "postgres://postgres:postgres@127.0.0.1:5432/sorosoro";
-
 function urlOf(name) {
-  const url = new URL(SERVER_URL);
+  const url = new URL(readDatabaseUrl());
   url.pathname = `/${name}`;
   return url.href;
 }

@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import http from "node:http";
 import https from "node:https";
-import { type AddressInfo, isIPv6 } from "node:net";
+import { type AddressInfo, isIPv6, Server } from "node:net";
 import type { Duplex } from "node:stream";
-import { setTimeout as sleep } from "node:timers/promises";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Express } from "express";
 import { HttpError } from "../core/httpError";
 import type { Certificate } from "../core/settings";
@@ -31,7 +31,8 @@ const KEEP_ALIVE_MS = 65_000;
 const MAX_CONNECTIONS = 20_000;
 /** Time for a request that is already on its way over an idle connection to arrive. */
 const LAST_CALL_MS = 100;
-const DRAIN_LIMIT_MS = 10_000;
+const ACCEPT_LIMIT_MS = 3000;
+const DRAIN_LIMIT_MS = 7000;
 
 const MALFORMED = new HttpError(
   400,
@@ -59,17 +60,31 @@ function refuse({ code = "" }: NodeJS.ErrnoException, socket: Duplex): void {
   socket.destroy();
 }
 
+/** Node accepts one connection in each turn, and closing the port would reset those still queued. */
+async function acceptQueued(server: http.Server): Promise<void> {
+  const start = performance.now();
+  let accepted = true;
+  server.on("connection", () => (accepted = true));
+  await nextTurn();
+  while (accepted && performance.now() - start < ACCEPT_LIMIT_MS) {
+    accepted = false;
+    await nextTurn();
+  }
+}
+
 async function drain(server: http.Server): Promise<void> {
+  await acceptQueued(server);
   server.prependListener("request", (_request, response) => {
     response.setHeader("Connection", "close");
   });
-  await sleep(LAST_CALL_MS);
-  // `close` ends only the connections that are idle at this moment.
-  const sweep = setInterval(() => server.closeIdleConnections(), LAST_CALL_MS);
+  // A connection with an unread request counts as idle. So sweep only once the sockets have been
+  // read, and leave HTTP's own `close`, which would sweep at once, until the end.
+  const sweep = setInterval(() => setImmediate(() => server.closeIdleConnections()), LAST_CALL_MS);
   const limit = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT_MS);
-  await once(server.close(), "close");
+  await once(Server.prototype.close.call(server), "close");
   clearInterval(sweep);
   clearTimeout(limit);
+  server.close();
 }
 
 export async function listen(
@@ -90,7 +105,7 @@ export async function listen(
 
   await once(server.listen({ host, port }), "listening").catch((error: NodeJS.ErrnoException) => {
     const cause = error.code === "EADDRINUSE" ? "the port is in use" : error.code;
-    throw new SetupError(`Can't listen on ${host}:${port} (${cause}): set another PORT or HOST.`);
+    throw new SetupError(`Can't listen on ${host}:${port} (${cause}).`);
   });
   const { port: boundPort } = server.address() as AddressInfo;
   return {

@@ -1,8 +1,16 @@
 import pino, { type DestinationStream, type Logger } from "pino";
 
+/** If nothing reads the log, lines are dropped before memory runs out. */
+const MAX_UNWRITTEN_BYTES = 16e6;
+
 /** Lines are written in batches, so that a request costs no system call of its own. */
 function standardOutput(): DestinationStream {
-  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+  return pino.destination({
+    sync: false,
+    minLength: 4096,
+    periodicFlush: 250,
+    maxLength: MAX_UNWRITTEN_BYTES,
+  });
 }
 
 /**

@@ -33,6 +33,8 @@ const parseJson = express.json({ limit: `${MAX_BODY_KB}kb`, inflate: false });
 /** The parser's own errors quote the body and the headers, so none of them is passed on. */
 export const jsonBody: RequestHandler = (request, response, next) => {
   if (request.method !== "POST") return next();
+  // The parser would wait for the whole of such a body before refusing it.
+  if (Number(request.headers["content-length"]) > MAX_BODY_KB * 1024) throw TOO_LARGE;
   parseJson(request, response, (error?: { status: number }) => {
     if (!error) next(request.body === undefined ? NOT_JSON : undefined);
     else next([TOO_LARGE, NOT_JSON].find(({ status }) => status === error.status) ?? BROKEN_JSON);

@@ -1,4 +1,5 @@
 import { execFile } from "node:child_process";
+import { once } from "node:events";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
@@ -59,6 +60,16 @@ describe("the build, away from the repository and its packages", () => {
     expect(await exitStatus).toBe(0);
     const log = server.output().trim().split("\n").map(JSON.parse);
     expect(log.at(-1)).toMatchObject({ path: "/routes", status: 200 });
+  });
+
+  it("on SIGTERM answers every caller that had connected, though not yet accepted", async () => {
+    const server = await start();
+    const body = JSON.stringify(SEARCH);
+    const request = postHead("/routes", body.length) + body;
+    const callers = Array.from({ length: 30 }, () => rawRequest(server.url, request));
+    await Promise.all(callers.map(({ socket }) => once(socket, "connect")));
+    expect(await server.stop()).toBe(0);
+    for (const { reply } of callers) expect(await reply).toContain("200 OK");
   });
 
   it("refuses plain HTTP beyond loopback, in one line", async () => {

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, onTestFinished } from "vitest";
+import { afterEach, beforeEach, expect, it } from "vitest";
 import { startDatabaseProxy } from "../../../test/databaseProxy";
 import { postJson, startTestServer } from "../../../test/testServer";
 import { openDatabase } from "../../core/database";
@@ -87,7 +87,6 @@ it("fails no search and mixes no editions through imports and reloads under load
   const answers = new Set();
   const placeStatuses = new Set();
   let done = false;
-  onTestFinished(() => void (done = true));
   const riders = Array.from({ length: 4 }, async () => {
     while (!done) {
       answers.add(await linesOffered());
@@ -95,12 +94,15 @@ it("fails no search and mixes no editions through imports and reloads under load
     }
   });
 
-  for (const line of ["2", "3"]) {
-    await renameLine(line);
-    await expect.poll(() => answers, SOON).toContain(line.repeat(6));
+  try {
+    for (const line of ["2", "3"]) {
+      await renameLine(line);
+      await expect.poll(() => answers, SOON).toContain(line.repeat(6));
+    }
+  } finally {
+    done = true;
+    await Promise.all(riders);
   }
-  done = true;
-  await Promise.all(riders);
   expect([...answers]).toEqual(["111111", "222222", "333333"]);
   expect([...placeStatuses]).toEqual([200]);
 });

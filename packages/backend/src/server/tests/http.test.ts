@@ -1,9 +1,11 @@
+import { once } from "node:events";
 import { gzipSync } from "node:zlib";
 import { Validator } from "@seriousme/openapi-schema-validator";
 import { routesReplySchema } from "@sorosoro/contract";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
 import { postJson, startTestServer } from "../../../test/testServer";
 import { createLogger } from "../logger";
+import { postHead, rawRequest } from "./rawRequest";
 import { createTownDatabase, NOW, SEARCH } from "./town";
 
 const APP_ORIGIN = "https://app.example";
@@ -93,6 +95,18 @@ describe("a caller's mistake", () => {
     const reply = await fetch(server.url + path, { method: "POST", ...request });
     expect(reply.status).toBe(status);
     expect(await reply.json()).toEqual({ error: { code, message: expect.any(String) } });
+  });
+
+  it("is refused at once if it announces a huge body", async () => {
+    const { socket } = rawRequest(server.url, postHead("/routes", 1e9));
+    expect(String(await once(socket, "data"))).toContain("HTTP/1.1 413");
+    socket.destroy();
+  });
+
+  it("is refused if it sends a large body unannounced", async () => {
+    const stream = new Blob([body.padEnd(20_000)]).stream();
+    const request = { method: "POST", headers: json, body: stream, duplex: "half" };
+    expect((await fetch(`${server.url}/routes`, request)).status).toBe(413);
   });
 });
 
