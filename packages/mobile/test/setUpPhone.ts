@@ -11,9 +11,10 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-// The two set-up files above replace these with mocks that lack exports which the app uses.
+// FlashList's set-up gives rows a size, but its mock of the list itself is undefined.
 jest.dontMock("@shopify/flash-list");
-jest.dontMock("react-native-reanimated");
+// expo-router forces this mock, which lacks exports that the app uses.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
 NativeModules.NotifeeApiModule = notifyKit;
 // On Android the date picker looks for its dialogs as soon as it is imported.
