@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useMemo, useSyncExternalStore } from "react";
-import { useColorScheme, useWindowDimensions } from "react-native";
+import { Appearance, useWindowDimensions } from "react-native";
 import { useServices } from "@/services/services";
 import { COLORS, COLUMN_WIDTH, type Colors } from "./tokens";
 
@@ -22,10 +22,20 @@ const ThemeContext = createContext<Theme>({
   stacked: false,
 });
 
+// In a browser, `useColorScheme` misses a change that comes in the same frame as a redraw.
+function watchScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function systemScheme(): Theme["scheme"] {
+  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
+}
+
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { textSize } = useServices();
   const textScale = useSyncExternalStore(textSize.subscribe, textSize.scale);
-  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = useSyncExternalStore(watchScheme, systemScheme);
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const stacked = width / textScale < SIDE_BY_SIDE_WIDTH;
   const theme = useMemo<Theme>(
