@@ -9,7 +9,7 @@ const OUTPUT = path.join(APP, "src/features/legal/licences.generated.json");
 
 /** Tools that Expo and React Native list as dependencies, but that put no code in the app. */
 const BUILD_TOOLS =
-  /^(@types\/|@babel\/(?!runtime)|babel-|metro|hermes-compiler|expo-modules-autolinking|tinyglobby|yargs$|@testing-library\/|@expo\/(cli|config|env|fingerprint|image-utils|local-build|metro$|metro-config|prebuild|require-utils|spawn-async)|@react-native\/(codegen|community-cli|gradle))/;
+  /^(@types\/|@babel\/(?!runtime)|babel-|metro(?!-runtime)|hermes-compiler|expo-modules-autolinking|tinyglobby|yargs$|@testing-library\/|@expo\/(cli|config|env|fingerprint|image-utils|local-build|metro$|metro-config|prebuild|require-utils|spawn-async)|@react-native\/(codegen|community-cli|gradle))/;
 
 /** @type {(name: string, from: string) => string | undefined} */
 function installedAt(name, from) {

@@ -9,7 +9,7 @@ export const legal = {
     },
     searches: {
       title: "What a search sends",
-      body: "The starting point and the destination go to Sorosoro’s server as coordinates, without names or labels, along with the time, your walking speed, margin and language. What you type is sent to find places. All of it is encrypted on the way, used for the answer, and neither stored nor logged.",
+      body: "The starting point and the destination go to Sorosoro’s server as coordinates, without names or labels, along with the time, your walking speed, margin and language. What you type is sent to find places. All of it is encrypted on the way, used for the answer, and neither stored nor logged. To limit abuse, the server counts requests by IP address, and forgets the address within minutes.",
     },
     trip: {
       title: "The bus that you choose",

@@ -11,7 +11,7 @@ export const savedPlaces = {
   delete: "Delete",
   deleted: "Deleted {{name}}",
   undo: "Undo",
-  help: "Tap a place to rename, move or delete it, or drag it by its handle.",
+  help: "Tap a place to edit it, or drag it to reorder.",
   label: {
     field: "Label",
     example: "Home, Work, Clinic",

@@ -10,7 +10,7 @@ export const legal = {
     },
     searches: {
       title: "Thông tin gửi đi khi tìm kiếm",
-      body: "Tọa độ điểm đi và điểm đến được gửi tới máy chủ của Sorosoro cùng với giờ đi, tốc độ đi bộ, thời gian dự phòng và ngôn ngữ, không kèm tên hay tên gợi nhớ. Nội dung bạn nhập được gửi để tìm địa điểm. Tất cả đều được mã hóa khi truyền, chỉ dùng để trả kết quả, không được lưu hay ghi vào nhật ký.",
+      body: "Tọa độ điểm đi và điểm đến được gửi tới máy chủ của Sorosoro cùng với giờ đi, tốc độ đi bộ, thời gian dự phòng và ngôn ngữ, không kèm tên hay tên gợi nhớ. Nội dung bạn nhập được gửi để tìm địa điểm. Tất cả đều được mã hóa khi truyền, chỉ dùng để trả kết quả, không được lưu hay ghi vào nhật ký. Để chống lạm dụng, máy chủ đếm số yêu cầu theo địa chỉ IP và xóa địa chỉ đó sau vài phút.",
     },
     trip: {
       title: "Chuyến xe bạn chọn",
