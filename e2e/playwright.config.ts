@@ -6,6 +6,21 @@ import { OUTPUT_DIR } from "./harness/outputDir";
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 const MAC_APPS = ["Chromium", "Google Chrome"];
 
+// A second --disable-features replaces Playwright's own, so this repeats what the tests need of it.
+const DISABLED_FEATURES = [
+  "AimEnabled",
+  "DestroyProfileOnBrowserClose",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  // Even headless, Chromium loads these for every window, at more cost than the app itself.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+];
+
 function findChromium() {
   const found = [
     ...(process.env.PATH ?? "")
@@ -31,6 +46,12 @@ export default defineConfig({
     locale: "en-US",
     timezoneId: "Asia/Tokyo",
     actionTimeout: 15_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      args: [
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      ],
+    },
   },
 });
