@@ -1,176 +1,164 @@
 import { changeMinutes, MAX_CHANGE_WALK_M, MAX_RIDES, walkMinutes } from "@sorosoro/contract";
 import type { Ends, TimeWindow } from "./journey";
-import { Minimums } from "./minimums";
+import { LastRides } from "./lastRides";
 import { hoursBetween, type Network, NEVER, type Schedule } from "./network";
-import { PatternSet } from "./patternSet";
+import { Outlook } from "./outlook";
+import { bitOf, PatternSet } from "./patternSet";
+import { PoleProspects, type Prospects } from "./prospects";
 
-/** The least seconds to the door with some number of changes still to come; `NEVER` for no way. */
-export interface SecondsLeft {
-  /** By pole, having just got off there. */
-  alighted: Minimums;
-  /** By pole, ready to board there. */
-  waiting: Minimums;
+const ANY_ENDING = ~0;
+
+/** A rider's prospects with some number of changes still to come. */
+export interface Stage {
+  /** By pole: having just got off there, and being ready to board there. */
+  alighted: PoleProspects;
+  waiting: PoleProspects;
   /** By call, as the vehicle leaves it, and the patterns for which that has been worked out. */
-  leaving: Int32Array;
+  leaving: Prospects;
   patterns: readonly number[];
 }
 
 /**
- * How soon the door could be reached if nobody ever waited, worked backwards from the destination.
- * The search uses these bounds to give up on a ride before reading its times.
+ * How soon the door could be reached if nobody ever waited, and on which last rides, worked
+ * backwards from the destination. The search gives up on a ride by these before reading its times.
  */
 export class LowerBounds {
   /** By the number of changes still to come. */
-  readonly secondsLeft: SecondsLeft[];
+  readonly stages: Stage[];
   /** By the metres of its walk: the seconds that a change takes at this rider's speed. */
   readonly changeSeconds = new Int32Array(MAX_CHANGE_WALK_M + 1);
 
-  /** By bus pattern: the first call at which it can be boarded from the origin. */
-  private readonly firstBuses: Minimums;
-  /** The poles where a first bus sets down, and those within a change of them. */
-  private readonly afterOneRide: Minimums;
-  private readonly afterOneChange: Minimums;
-  private readonly secondRides: PatternSet;
+  private readonly lastRides = new LastRides();
+  private readonly outlook: Outlook;
   private readonly goingThere: PatternSet;
 
   constructor(private readonly network: Network) {
-    const poleCount = network.poleStop.length;
-    const patternCount = network.patternIsBus.length;
-    this.secondsLeft = Array.from({ length: MAX_RIDES }, () => ({
-      alighted: new Minimums(poleCount),
-      waiting: new Minimums(poleCount),
-      leaving: new Int32Array(network.callPole.length).fill(NEVER),
+    const callCount = network.callPole.length;
+    this.stages = Array.from({ length: MAX_RIDES }, () => ({
+      alighted: new PoleProspects(network.poleStop.length),
+      waiting: new PoleProspects(network.poleStop.length),
+      leaving: {
+        seconds: new Int32Array(callCount).fill(NEVER),
+        endings: new Int32Array(callCount),
+      },
       patterns: [],
     }));
-    this.firstBuses = new Minimums(patternCount);
-    this.afterOneRide = new Minimums(poleCount);
-    this.afterOneChange = new Minimums(poleCount);
-    this.secondRides = new PatternSet(patternCount);
-    this.goingThere = new PatternSet(patternCount);
+    this.outlook = new Outlook(network);
+    this.goingThere = new PatternSet(network.patternIsBus.length);
   }
 
-  measure(ends: Ends, schedule: Schedule, { leaveFrom, lookUntil, arriveBy }: TimeWindow): void {
-    const { network, goingThere, secondRides } = this;
-    const [last, lastButOne, lastButTwo] = this.secondsLeft;
-    const runningUntil = (time: number, patterns: number[]): number[] => {
-      const hours = hoursBetween(leaveFrom, time);
-      return patterns.filter((pattern) => (schedule.hoursOf(pattern) & hours) !== 0);
+  /** False if a rider at this pole or call at this time can't be at the door by `arriveBy`. */
+  mightArrive(
+    { seconds, endings }: Prospects,
+    at: number,
+    time: number,
+    arriveBy: number,
+  ): boolean {
+    const soonest = time + seconds[at];
+    return soonest <= arriveBy && (endings[at] & this.lastRides.arriving(soonest, arriveBy)) !== 0;
+  }
+
+  measure(ends: Ends, schedule: Schedule, window: TimeWindow): void {
+    const { network, goingThere, outlook } = this;
+    const [last, lastButOne, lastButTwo] = this.stages;
+    const runsBefore = (time: number): ((pattern: number) => boolean) => {
+      const hours = hoursBetween(window.leaveFrom, time);
+      return (pattern) => (schedule.hoursOf(pattern) & hours) !== 0;
     };
     this.clear();
-    const firstBuses = runningUntil(lookUntil, this.findFirstBuses(ends));
+    const firstBuses = outlook.survey(ends, runsBefore(window.lookUntil));
     if (firstBuses.length === 0) return;
     for (let metres = 0; metres <= MAX_CHANGE_WALK_M; metres++) {
       this.changeSeconds[metres] = 60 * changeMinutes(metres, ends.walkSpeedMpm);
     }
-    this.findSecondRides(firstBuses);
 
     for (const { pole, metres } of ends.lastWalks) {
-      last.alighted.lower(pole, 60 * walkMinutes(metres, ends.walkSpeedMpm));
+      last.alighted.add(pole, 60 * walkMinutes(metres, ends.walkSpeedMpm), ANY_ENDING);
     }
-    goingThere.setToCallingAt(network, last.alighted.keys());
-    this.rideBack(last, runningUntil(arriveBy, goingThere.sharedWith(goingThere)));
+    goingThere.setToCallingAt(network, last.alighted.poles());
+    this.rideBack(last, goingThere.sharedWith(goingThere).filter(runsBefore(window.arriveBy)));
+    this.timeLastRides(schedule, window);
 
     // A ride with one change to come is the first or the second; one with two is the first.
-    this.change(last.waiting, lastButOne.alighted);
-    goingThere.setToCallingAt(network, lastButOne.alighted.keys());
-    this.rideBack(lastButOne, runningUntil(arriveBy, goingThere.sharedWith(secondRides)));
+    this.changeBack(last.waiting, lastButOne.alighted);
+    goingThere.setToCallingAt(network, lastButOne.alighted.poles());
+    const middle = goingThere.sharedWith(outlook.patterns);
+    this.rideBack(lastButOne, middle.filter(runsBefore(window.arriveBy)));
 
-    this.changeFromFirstBuses(lastButOne.waiting, lastButTwo.alighted);
+    this.changeBack(lastButOne.waiting, lastButTwo.alighted);
     this.rideBack(lastButTwo, firstBuses);
-  }
-
-  /** From a call near the origin, with any number of changes. */
-  leastSecondsFrom(call: number): number {
-    let least = NEVER;
-    for (const { leaving } of this.secondsLeft) least = Math.min(least, leaving[call]);
-    return least;
   }
 
   private clear(): void {
     const { patternStart } = this.network;
-    for (const { alighted, waiting, leaving, patterns } of this.secondsLeft) {
-      alighted.clear();
-      waiting.clear();
-      for (const one of patterns) leaving.fill(NEVER, patternStart[one], patternStart[one + 1]);
+    for (const stage of this.stages) {
+      stage.alighted.clear();
+      stage.waiting.clear();
+      const { seconds } = stage.leaving;
+      for (const one of stage.patterns)
+        seconds.fill(NEVER, patternStart[one], patternStart[one + 1]);
+      stage.patterns = [];
     }
-    this.firstBuses.clear();
-    this.afterOneRide.clear();
-    this.afterOneChange.clear();
   }
 
-  private findFirstBuses({ firstWalks }: Ends): number[] {
-    const { network, firstBuses } = this;
-    const { patternIsBus, callPattern, poleCallStart, poleCalls } = network;
-    for (const { pole } of firstWalks) {
-      for (let index = poleCallStart[pole]; index < poleCallStart[pole + 1]; index++) {
-        const call = poleCalls[index];
-        const pattern = callPattern[call];
-        if (patternIsBus[pattern] && network.callBoards[call]) firstBuses.lower(pattern, call);
+  private timeLastRides(schedule: Schedule, { leaveFrom, arriveBy }: TimeWindow): void {
+    const { patternStart, callPole, callAlights } = this.network;
+    const [{ alighted, patterns }] = this.stages;
+    const { lastRides } = this;
+    lastRides.reset(leaveFrom, arriveBy);
+    patterns.forEach((pattern, index) => {
+      const runs = schedule
+        .runsOf(pattern)
+        .filter((run) => run.latest >= leaveFrom && run.earliest <= arriveBy);
+      for (let call = patternStart[pattern]; call < patternStart[pattern + 1]; call++) {
+        const walk = alighted.seconds[callPole[call]];
+        if (walk === NEVER || !callAlights[call]) continue;
+        for (const { start, row, arrivals } of runs) {
+          const door = start + arrivals[row + call] + walk;
+          if (door >= leaveFrom && door <= arriveBy) lastRides.add(door, bitOf(index));
+        }
       }
-    }
-    return Array.from(firstBuses.keys());
+    });
+    lastRides.complete();
   }
 
-  private findSecondRides(patterns: readonly number[]): void {
-    const { network, firstBuses, afterOneRide, afterOneChange } = this;
-    const { patternStart, callPole } = network;
-    for (const pattern of patterns) {
-      for (let call = firstBuses.values[pattern] + 1; call < patternStart[pattern + 1]; call++) {
-        afterOneRide.lower(callPole[call], 0);
-      }
-    }
-    this.change(afterOneRide, afterOneChange);
-    this.secondRides.setToCallingAt(network, afterOneChange.keys());
-  }
-
-  private change(from: Minimums, to: Minimums): void {
+  private changeBack(waiting: PoleProspects, alighted: PoleProspects): void {
     const { changeStart, changePole, changeMetres } = this.network;
     const { changeSeconds } = this;
-    const poles = from.keys();
-    for (let index = 0; index < poles.length; index++) {
-      const pole = poles[index];
-      const seconds = from.values[pole];
+    for (const pole of waiting.poles()) {
+      const seconds = waiting.seconds[pole];
+      const endings = waiting.endings[pole];
       const end = changeStart[pole + 1];
       for (let change = changeStart[pole]; change < end; change++) {
-        to.lower(changePole[change], seconds + changeSeconds[changeMetres[change]]);
+        alighted.add(changePole[change], seconds + changeSeconds[changeMetres[change]], endings);
       }
     }
   }
 
-  /** As `change`, but only into the poles where a first bus sets down, which are far fewer. */
-  private changeFromFirstBuses({ values }: Minimums, to: Minimums): void {
-    const { changeStart, changePole, changeMetres } = this.network;
-    const { changeSeconds } = this;
-    const poles = this.afterOneRide.keys();
-    for (let index = 0; index < poles.length; index++) {
-      const pole = poles[index];
-      const end = changeStart[pole + 1];
-      let least = NEVER;
-      for (let change = changeStart[pole]; change < end; change++) {
-        least = Math.min(least, values[changePole[change]] + changeSeconds[changeMetres[change]]);
-      }
-      to.lower(pole, least);
-    }
-  }
-
-  private rideBack(secondsLeft: SecondsLeft, patterns: readonly number[]): void {
+  private rideBack(stage: Stage, patterns: readonly number[]): void {
     const { patternStart, callPole, callBoards, callAlights, paceArrives, paceLeaves } =
       this.network;
-    const { leaving, waiting } = secondsLeft;
-    const alighted = secondsLeft.alighted.values;
-    secondsLeft.patterns = patterns;
-    for (const pattern of patterns) {
-      const first = patternStart[pattern];
+    const { alighted, waiting, leaving } = stage;
+    const afterwards = alighted.seconds;
+    const inOutlook = this.outlook.poles.values;
+    const isLast = stage === this.stages[0];
+    stage.patterns = patterns;
+    for (let index = 0; index < patterns.length; index++) {
+      const first = patternStart[patterns[index]];
       let door = NEVER;
-      for (let call = patternStart[pattern + 1] - 1; call >= first; call--) {
+      let endings = 0;
+      for (let call = patternStart[patterns[index] + 1] - 1; call >= first; call--) {
         const pole = callPole[call];
-        if (door < NEVER && callBoards[call]) {
+        if (door < NEVER && (isLast || inOutlook[pole] < NEVER) && callBoards[call]) {
           const seconds = door - paceLeaves[call];
-          leaving[call] = seconds;
-          waiting.lower(pole, seconds);
+          leaving.seconds[call] = seconds;
+          leaving.endings[call] = endings;
+          waiting.add(pole, seconds, endings);
         }
-        const rest = alighted[pole];
-        if (rest < NEVER && callAlights[call]) door = Math.min(door, paceArrives[call] + rest);
+        if (afterwards[pole] < NEVER && callAlights[call]) {
+          door = Math.min(door, paceArrives[call] + afterwards[pole]);
+          endings |= isLast ? bitOf(index) : alighted.endings[pole];
+        }
       }
     }
   }

@@ -45,6 +45,9 @@ export interface Run {
   start: number;
   row: number;
   arrivals: Int32Array;
+  /** All its times lie between these. */
+  earliest: number;
+  latest: number;
   /** Runs that are one vehicle going on from trip to trip share this. */
   vehicle: string | undefined;
 }
@@ -59,6 +62,7 @@ export interface Schedule {
   readonly departures: Int32Array;
   /** Where in `departures` a pole's first at or after a time is. */
   firstDeparture(pole: number, time: number): number;
+  runsOf(pattern: number): readonly Run[];
   /** The `hoursBetween` in which any run of a pattern is under way. */
   hoursOf(pattern: number): number;
   allowsChange(fromRun: number, fromCall: number, toRun: number, toCall: number): boolean;

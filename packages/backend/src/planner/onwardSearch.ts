@@ -10,6 +10,7 @@ import type { Boarding, Ends, Journey, Ride } from "./journey";
 import type { LowerBounds } from "./lowerBounds";
 import { Minimums } from "./minimums";
 import { DEPARTURE_STRIDE, type Network, NEVER, type Schedule } from "./network";
+import type { Prospects } from "./prospects";
 
 const MOST_WALKED_M = 2 * MAX_END_WALK_M + (MAX_RIDES - 1) * MAX_CHANGE_WALK_M;
 
@@ -129,7 +130,9 @@ export class OnwardSearch {
     maxWalked: number,
   ): Journey | undefined {
     const { depart, run, call, metres } = boarding;
-    if (depart + this.bounds.secondsLeft[changes].leaving[call] > arriveBy) return undefined;
+    const { bounds } = this;
+    if (!bounds.mightArrive(bounds.stages[changes].leaving, call, depart, arriveBy))
+      return undefined;
     if (changes !== this.changes || arriveBy > this.arriveBy || maxWalked > this.maxWalked) {
       this.forget();
     }
@@ -140,6 +143,10 @@ export class OnwardSearch {
     this.best = undefined;
     this.ride(changes, run, call, metres, metres);
     return this.best;
+  }
+
+  private mightArrive(prospects: Prospects, at: number, time: number): boolean {
+    return this.bounds.mightArrive(prospects, at, time, this.arriveBy);
   }
 
   /**
@@ -171,15 +178,14 @@ export class OnwardSearch {
     ride.run = run;
     ride.board = board;
     const { start, row, arrivals } = this.schedule.runs[run];
-    const secondsLeft = this.bounds.secondsLeft[changesLeft].alighted.values;
+    const { alighted } = this.bounds.stages[changesLeft];
     const lastCall = Math.min(exploredFrom, patternStart[callPattern[board] + 1] - 1);
     for (let call = board + 1; call <= lastCall; call++) {
       const pole = callPole[call];
       const arrival = start + arrivals[row + call];
-      const door = arrival + secondsLeft[pole];
-      if (door > this.arriveBy || !callAlights[call]) continue;
+      if (!this.mightArrive(alighted, pole, arrival) || !callAlights[call]) continue;
       ride.alight = call;
-      if (changesLeft === 0) this.reachDoor(pole, door, walked);
+      if (changesLeft === 0) this.reachDoor(pole, arrival + alighted.seconds[pole], walked);
       else this.change(changesLeft, pole, arrival, walked);
     }
   }
@@ -195,13 +201,13 @@ export class OnwardSearch {
     }
 
     const { changeSeconds } = this.bounds;
-    const secondsLeft = this.bounds.secondsLeft[changesLeft - 1].waiting.values;
+    const { waiting } = this.bounds.stages[changesLeft - 1];
     const isFirst = changesLeft === this.changes;
     for (let change = changeStart[from]; change < changeStart[from + 1]; change++) {
       const pole = changePole[change];
       const metres = changeMetres[change];
       const ready = arrival + changeSeconds[metres];
-      if (ready + secondsLeft[pole] > this.arriveBy || walked + metres > this.maxWalked) continue;
+      if (!this.mightArrive(waiting, pole, ready) || walked + metres > this.maxWalked) continue;
       if (isFirst && walked + metres >= this.fromOrigin.values[pole]) continue;
       this.wait(changesLeft - 1, pole, ready, metres, walked + metres, ruled);
     }
@@ -223,15 +229,15 @@ export class OnwardSearch {
 
     const first = this.schedule.firstDeparture(pole, ready);
     const { departures } = this.schedule;
-    const fromPole = this.bounds.secondsLeft[changesLeft].waiting.values[pole];
-    const fromCall = this.bounds.secondsLeft[changesLeft].leaving;
+    const { waiting, leaving } = this.bounds.stages[changesLeft];
+    const leastSeconds = waiting.seconds[pole];
     const came = this.stages[changesLeft + 1].ride;
     for (let at = first; departures[at] < exploredFrom; at += DEPARTURE_STRIDE) {
       const depart = departures[at];
-      if (depart + fromPole > this.arriveBy) return;
+      if (depart + leastSeconds > this.arriveBy) return;
       const call = departures[at + 1];
       const run = departures[at + 2];
-      if (depart + fromCall[call] > this.arriveBy) continue;
+      if (!this.mightArrive(leaving, call, depart)) continue;
       if (ruled && !this.schedule.allowsChange(came.run, came.alight, run, call)) continue;
       this.ride(changesLeft, run, call, walk, walked);
     }

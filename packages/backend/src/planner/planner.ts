@@ -15,10 +15,19 @@ export interface Plan {
 
 const CHANGE_COUNTS = [...Array.from({ length: MAX_RIDES }).keys()];
 
+function holds(outer: TimeWindow, inner: TimeWindow): boolean {
+  return (
+    outer.leaveFrom <= inner.leaveFrom &&
+    outer.lookUntil >= inner.lookUntil &&
+    outer.arriveBy >= inner.arriveBy
+  );
+}
+
 /** Plans journeys on one network. It reuses its working arrays, so a search allocates little. */
 export class Planner {
   private readonly bounds: LowerBounds;
   private readonly search: OnwardSearch;
+  private prepared: { ends: Ends; schedule: Schedule; window: TimeWindow } | undefined;
 
   constructor(private readonly network: Network) {
     this.bounds = new LowerBounds(network);
@@ -61,13 +70,24 @@ export class Planner {
     );
   }
 
+  /** Does the work that searches between these ends share, for as long as they keep to this window. */
+  prepare(ends: Ends, schedule: Schedule, window: TimeWindow): void {
+    const { prepared } = this;
+    if (prepared?.ends === ends && prepared.schedule === schedule && holds(prepared.window, window))
+      return;
+    this.bounds.measure(ends, schedule, window);
+    this.prepared = { ends, schedule, window };
+  }
+
   /** Gives the boardings that might lead to the door in time, latest `leaveBy` first. */
   private begin(ends: Ends, schedule: Schedule, window: TimeWindow): Boarding[] {
     const { network, bounds, search } = this;
-    bounds.measure(ends, schedule, window);
+    this.prepare(ends, schedule, window);
     search.begin(ends, schedule);
     const mightArrive = (call: number, depart: number): boolean =>
-      depart + bounds.leastSecondsFrom(call) <= window.arriveBy;
+      bounds.stages.some(({ leaving }) =>
+        bounds.mightArrive(leaving, call, depart, window.arriveBy),
+      );
     return findBoardings(network, schedule, ends, window, mightArrive).sort(
       (a, b) => b.leaveBy - a.leaveBy,
     );

@@ -12,18 +12,19 @@ function byLeaveBy(a: Hurdle, b: Hurdle): number {
   return a.leaveBy - b.leaveBy;
 }
 
-/** What a journey asks of those with this many changes. Every direct bus is listed. */
-function hurdlesSetBy(
-  { boarding: { leaveBy }, rides, arrive }: Journey,
+/** Adds what a journey asks of those with this many changes. Every direct bus is listed. */
+function addHurdles(
+  hurdles: Hurdle[],
+  { boarding, rides, arrive }: Journey,
   changes: number,
-): Hurdle[] {
-  if (changes === 0 || rides.length > changes + 1) return [];
-  if (rides.length <= changes) return [{ leaveBy, arriveBy: arrive - 1 }];
-  // Another bus with the same `leaveBy` may tie, and win by less walking.
-  return [
-    { leaveBy: leaveBy - 1, arriveBy: arrive - 1 },
-    { leaveBy, arriveBy: arrive },
-  ];
+): void {
+  const { leaveBy } = boarding;
+  if (rides.length <= changes) {
+    hurdles.push({ leaveBy, arriveBy: arrive - 1 });
+  } else if (rides.length === changes + 1 && changes > 0) {
+    // Another bus with the same `leaveBy` may tie, and win by less walking.
+    hurdles.push({ leaveBy: leaveBy - 1, arriveBy: arrive - 1 }, { leaveBy, arriveBy: arrive });
+  }
 }
 
 /** Collects one journey for each first bus and number of rides. */
@@ -43,10 +44,14 @@ export class Sweep {
    */
   over(boardings: readonly Boarding[], changes: number, latestArrival: number): void {
     const { found } = this;
-    const hurdles = found.flatMap((journey) => hurdlesSetBy(journey, changes)).sort(byLeaveBy);
-    const busesDone = new Set(
-      found.filter(({ rides }) => rides.length === changes + 1).map(({ boarding }) => boarding.run),
-    );
+    if (boardings.length === 0 || latestArrival < this.window.arriveFrom) return;
+    const hurdles: Hurdle[] = [];
+    const busesDone = new Set<number>();
+    for (const journey of found) {
+      addHurdles(hurdles, journey, changes);
+      if (journey.rides.length === changes + 1) busesDone.add(journey.boarding.run);
+    }
+    hurdles.sort(byLeaveBy);
     let arriveBy = latestArrival;
 
     for (const boarding of boardings) {
@@ -60,7 +65,7 @@ export class Sweep {
       const journey = this.boardBest(lead);
       found.push(journey);
       busesDone.add(boarding.run);
-      hurdles.push(...hurdlesSetBy(journey, changes));
+      addHurdles(hurdles, journey, changes);
       hurdles.sort(byLeaveBy);
     }
   }

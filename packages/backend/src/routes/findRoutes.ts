@@ -66,7 +66,7 @@ function optionsOf(
   const latest = latestLeaveBy(listed);
   const isLast = (journey: Journey): boolean =>
     journey.boarding.leaveBy === latest &&
-    (surroundings.search.lastBus || isLastWay(surroundings, { schedule, journey }, listed));
+    (surroundings.search.lastBus || isLastWay(surroundings, { schedule, journey }, window, listed));
   return listed
     .map((journey) => (isLast(journey) ? { ...write(journey), isLast: true } : write(journey)))
     .sort(window.goal === "earliestArrival" ? byEarliestArrival : byLatestStart);

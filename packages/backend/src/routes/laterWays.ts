@@ -14,7 +14,8 @@ export interface Way {
   journey: Journey;
 }
 
-function between(leaveFrom: number, lookUntil: number, arriveBy: number): TimeWindow {
+function between(leaveFrom: number, departBy: number, arriveBy: number): TimeWindow {
+  const lookUntil = Math.min(departBy, arriveBy);
   return {
     leaveFrom,
     calmFrom: leaveFrom,
@@ -24,22 +25,6 @@ function between(leaveFrom: number, lookUntil: number, arriveBy: number): TimeWi
     arriveBy,
     goal: "earliestArrival",
   };
-}
-
-/** Windows that between them take in every `leaveBy` from one time up to another. */
-function steps(
-  { ends }: Surroundings,
-  from: number,
-  until: number,
-  arriveBy: number,
-): TimeWindow[] {
-  const longestWalk = 60 * walkMinutes(MAX_END_WALK_M, ends.walkSpeedMpm);
-  const windows: TimeWindow[] = [];
-  for (let start = from, length = FIRST_STEP_S; start < until; start += length, length *= 2) {
-    const end = Math.min(until, start + length);
-    windows.push(between(start, end + longestWalk, Math.min(arriveBy, end + 60 * HORIZON_MIN)));
-  }
-  return windows;
 }
 
 function soonestOf(journeys: Journey[]): Journey | undefined {
@@ -58,11 +43,17 @@ export function firstWay(
   from: number,
   until: number,
 ): Way | undefined {
-  const {
-    ends,
-    timetable: { planner },
-  } = surroundings;
-  for (const step of steps(surroundings, from, until, SCHEDULE_END_S)) {
+  const { timetable, ends } = surroundings;
+  const { planner } = timetable;
+  const longestWalk = 60 * walkMinutes(MAX_END_WALK_M, ends.walkSpeedMpm);
+  planner.prepare(ends, schedule, between(from, SCHEDULE_END_S, SCHEDULE_END_S));
+  for (let start = from, length = FIRST_STEP_S; start < until; start += length, length *= 2) {
+    const end = Math.min(until, start + length);
+    const step = between(
+      start,
+      end + longestWalk,
+      Math.min(SCHEDULE_END_S, end + 60 * HORIZON_MIN),
+    );
     const first = soonestOf(planner.find(ends, schedule, step));
     if (!first) continue;
     // A bus past the end of this step may overtake it, or reach the same connection.
@@ -89,19 +80,22 @@ export function firstWayThisWeek(
 
 /** Whether no bus that isn't listed leaves later than this journey and still gets there tonight. */
 export function isLastWay(
-  surroundings: Surroundings,
+  { timetable, ends }: Surroundings,
   { schedule, journey }: Way,
+  searched: TimeWindow,
   listed: readonly Journey[],
 ): boolean {
-  const { timetable, ends } = surroundings;
   const { leaveBy } = journey.boarding;
   const nightEnd = nightEndAfter(leaveBy);
   const isUnlisted = ({ run }: Boarding): boolean =>
     !listed.some(({ boarding }) => boarding.run === run);
+  // The rest of the window just searched is cheap to look in, and usually settles it.
+  const later = [
+    between(leaveBy + 1, searched.lookUntil, Math.min(searched.arriveBy, nightEnd)),
+    between(leaveBy + 1, nightEnd, nightEnd),
+  ];
   return (
     journey.arrive <= nightEnd &&
-    !steps(surroundings, leaveBy + 1, nightEnd, nightEnd).some((step) =>
-      timetable.planner.hasWay(ends, schedule, step, isUnlisted),
-    )
+    !later.some((window) => timetable.planner.hasWay(ends, schedule, window, isUnlisted))
   );
 }

@@ -1,3 +1,4 @@
+import { remember } from "../core/remember";
 import type { LoadedEdition, Operator, Pattern, Pole } from "../feeds/edition";
 import { throughTrips } from "./throughRunning";
 
@@ -10,6 +11,16 @@ export interface Course {
   patterns: readonly Pattern[];
   /** For each vehicle that makes it when these services run: its trip in each pattern. */
   tripsWhen(running: Uint8Array): number[][];
+}
+
+/** No vehicle on this course is still running this many seconds into its service day. */
+export function latestEndOf({ patterns }: Course): number {
+  const { starts, arrivals, poles } = patterns[patterns.length - 1];
+  let longest = 0;
+  for (let last = poles.length - 1; last < arrivals.length; last += poles.length) {
+    longest = Math.max(longest, arrivals[last]);
+  }
+  return starts[starts.length - 1] + longest;
 }
 
 export function operatorOf({ feed: { edition }, patterns }: Course): Operator {
@@ -48,8 +59,7 @@ function throughCourses(feed: LoadedEdition): Course[] {
     for (const trips of throughTrips(edition, running)) {
       const patterns = trips.map(({ pattern }) => pattern);
       const key = patterns.map((pattern) => numbers.get(pattern)).join();
-      const course = courses.get(key) ?? { patterns, byKind: {} };
-      courses.set(key, course);
+      const course = remember(courses, key, () => ({ patterns, byKind: {} }));
       (course.byKind[kind] ??= []).push(trips.map(({ trip }) => trip));
     }
   }
@@ -70,9 +80,10 @@ export function coursesOf(feed: LoadedEdition): Course[] {
         .filter(({ patterns }) => patterns[0] === pattern)
         .flatMap((course) => course.tripsWhen(running).map(([trip]) => trip));
       const trips: number[][] = [];
-      pattern.services.forEach((service, trip) => {
-        if (running[service] && !goingOn.includes(trip)) trips.push([trip]);
-      });
+      const { services } = pattern;
+      for (let trip = 0; trip < services.length; trip++) {
+        if (running[services[trip]] && !goingOn.includes(trip)) trips.push([trip]);
+      }
       return trips;
     },
   }));

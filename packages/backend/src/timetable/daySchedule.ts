@@ -1,4 +1,5 @@
 import { type Day, formatInstant, type Instant, startOfDay } from "@sorosoro/contract";
+import { remember } from "../core/remember";
 import type { LoadedEdition } from "../feeds/edition";
 import { callsAt, HOURS, hoursBetween, type Schedule } from "../planner/network";
 import { type LiveTimes, NO_LIVE_TIMES } from "../realtime/liveTimes";
@@ -60,15 +61,16 @@ export class DaySchedule implements Schedule {
   }
 
   format(seconds: number): string {
-    let text = this.texts.get(seconds);
-    if (!text) this.texts.set(seconds, (text = formatInstant(this.instantOf(seconds))));
-    return text;
+    return remember(this.texts, seconds, () => formatInstant(this.instantOf(seconds)));
   }
 
-  /** Every run of the pattern that a call belongs to. */
-  runsThrough(call: number): TimedRun[] {
-    const { first, end } = this.spanOf(this.feeds.network.callPattern[call]);
+  runsOf(pattern: number): TimedRun[] {
+    const { first, end } = this.spanOf(pattern);
     return this.runs.slice(first, end);
+  }
+
+  runsThrough(call: number): TimedRun[] {
+    return this.runsOf(this.feeds.network.callPattern[call]);
   }
 
   firstDeparture(pole: number, time: number): number {
@@ -109,14 +111,12 @@ export class DaySchedule implements Schedule {
   }
 
   private serviceDaysOf(feed: LoadedEdition): ServiceDay[] {
-    const days =
-      this.serviceDays.get(feed) ??
+    return remember(this.serviceDays, feed, () =>
       SERVICE_DAY_OFFSETS.flatMap((offset) => {
         const services = feed.servicesOn(this.day + offset);
         return services ? [{ ...services, day: this.day + offset, midnight: offset * DAY_S }] : [];
-      });
-    this.serviceDays.set(feed, days);
-    return days;
+      }),
+    );
   }
 
   /** Writes a pattern's runs from `first` on, and gives where they end. */
@@ -136,12 +136,10 @@ export class DaySchedule implements Schedule {
   }
 
   private spanOf(pattern: number): { first: number; end: number } {
-    let span = this.spans.get(pattern);
-    if (!span) {
+    return remember(this.spans, pattern, () => {
       const first = this.runs.length;
-      this.spans.set(pattern, (span = { first, end: this.timeRuns(pattern, first) }));
-    }
-    return span;
+      return { first, end: this.timeRuns(pattern, first) };
+    });
   }
 
   private departuresAt(pole: number): Departure[] {

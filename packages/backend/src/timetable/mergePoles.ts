@@ -1,4 +1,5 @@
 import { setImmediate as letRequestsRun } from "node:timers/promises";
+import { remember } from "../core/remember";
 import type { LoadedEdition, Pole } from "../feeds/edition";
 
 export interface MergedPoles {
@@ -13,12 +14,9 @@ export async function mergePoles(editions: readonly LoadedEdition[]): Promise<Me
   const poleNumbers = new Map<LoadedEdition, Int32Array>();
   const known = new Map<string, number>();
   for (const feed of editions) {
-    const numbers = feed.edition.poles.map((pole) => {
-      const key = `${pole.lat} ${pole.lon} ${pole.names.ja}`;
-      const number = known.get(key) ?? poles.push(pole) - 1;
-      known.set(key, number);
-      return number;
-    });
+    const numbers = feed.edition.poles.map((pole) =>
+      remember(known, `${pole.lat} ${pole.lon} ${pole.names.ja}`, () => poles.push(pole) - 1),
+    );
     poleNumbers.set(feed, new Int32Array(numbers));
     await letRequestsRun();
   }

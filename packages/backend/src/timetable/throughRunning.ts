@@ -1,4 +1,5 @@
 import { straightMetres } from "@sorosoro/contract";
+import { remember } from "../core/remember";
 import type { Edition, Pattern } from "../feeds/edition";
 import { isSameStop, SAME_STOP_M } from "../stops/sameStop";
 
@@ -61,8 +62,7 @@ export function throughTrips(edition: Edition, running: Uint8Array): Trip[][] {
   for (const pattern of edition.patterns) {
     pattern.blocks?.forEach((block, trip) => {
       if (block < 0 || !running[pattern.services[trip]]) return;
-      if (!duties.has(block)) duties.set(block, []);
-      duties.get(block)!.push({ pattern, trip });
+      remember(duties, block, (): Trip[] => []).push({ pattern, trip });
     });
   }
   return [...duties.values()].flatMap((duty) =>

@@ -26,9 +26,6 @@ export interface TimedRun extends Run {
   trips: DatedTrip[];
   /** Read as `arrivals` is. */
   departures: Int32Array;
-  /** All its times lie between these. */
-  earliest: number;
-  latest: number;
 }
 
 export function arrivalAt({ start, row, arrivals }: TimedRun, call: number): number {
@@ -122,7 +119,7 @@ export function runsOf(
   liveTimes: LiveTimes,
 ): TimedRun[] {
   const { patterns } = course;
-  if (replacedLines?.has(patterns[0].line)) return [];
+  if (replacedLines?.has(patterns[0].line) || midnight + latestEndOf(course) < 0) return [];
   const vehicles = course.tripsWhen(running).filter((numbers) => {
     const start = midnight + startOf({ pattern: patterns[0], trip: numbers[0] });
     const end = midnight + endOf({ pattern: patterns.at(-1)!, trip: numbers.at(-1)! });
