@@ -54,19 +54,19 @@ function throughCourses(feed: LoadedEdition): Course[] {
   if (!edition.patterns.some(({ blocks }) => blocks)) return [];
 
   const numbers = new Map(edition.patterns.map((pattern, index) => [pattern, index]));
-  const courses = new Map<string, { patterns: Pattern[]; byKind: Record<string, number[][]> }>();
+  const courses = new Map<string, { patterns: Pattern[]; byKind: Map<string, number[][]> }>();
   for (const [kind, running] of kindsOfDay(feed)) {
     for (const trips of throughTrips(edition, running)) {
       const patterns = trips.map(({ pattern }) => pattern);
       const key = patterns.map((pattern) => numbers.get(pattern)).join();
-      const course = remember(courses, key, () => ({ patterns, byKind: {} }));
-      (course.byKind[kind] ??= []).push(trips.map(({ trip }) => trip));
+      const course = remember(courses, key, () => ({ patterns, byKind: new Map() }));
+      remember(course.byKind, kind, (): number[][] => []).push(trips.map(({ trip }) => trip));
     }
   }
   return Array.from(courses.values(), ({ patterns, byKind }) => ({
     feed,
     patterns,
-    tripsWhen: (running) => byKind[running.join("")] ?? [],
+    tripsWhen: (running) => byKind.get(running.join("")) ?? [],
   }));
 }
 

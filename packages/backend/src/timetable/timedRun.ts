@@ -1,9 +1,9 @@
 import { type Day, HORIZON_MIN } from "@sorosoro/contract";
-import type { DayServices, Pattern } from "../feeds/edition";
+import type { DayServices } from "../feeds/edition";
 import { tripId } from "../feeds/tripDetails";
 import { NEVER, type Run } from "../planner/network";
 import type { LiveTimes, LiveTrip } from "../realtime/liveTimes";
-import type { Course } from "./courses";
+import { type Course, latestEndOf } from "./courses";
 import { endOf, startOf, type Trip } from "./throughRunning";
 
 export const DAY_S = 86_400;
