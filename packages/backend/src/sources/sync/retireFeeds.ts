@@ -24,29 +24,28 @@ export async function retireFeeds(
 ): Promise<Omit<CatalogueReport, "catalogue">> {
   const countLoaded = (some: { feedId: string }[]): number =>
     some.filter(({ feedId }) => loaded.has(feedId)).length;
-  const retiring = sources
-    .filter((source) => !prefecture || source.prefecture === prefecture)
+  const inScope = sources.filter((source) => !prefecture || source.prefecture === prefecture);
+  const retiring = inScope
     .map(({ feedId, credit }) => ({
       feedId,
       title: credit.title?.ja,
       reason: reasonToRetire(listed.get(feedId)),
     }))
     .filter(({ reason }) => reason);
-  const [lost, all] = [countLoaded(retiring), countLoaded(sources)];
+  const [lost, all] = [countLoaded(retiring), countLoaded(inScope)];
   const believed = prune || lost <= Math.max(PLAUSIBLE_LOSS.feeds, PLAUSIBLE_LOSS.share * all);
 
   const feeds: FeedReport[] = [];
   for (const feed of retiring) {
-    if (believed && !prefecture) {
+    if (believed) {
       await removeSource(database, feed.feedId);
       if (loaded.has(feed.feedId)) feeds.push({ ...feed, outcome: "removed" });
     } else if (loaded.has(feed.feedId)) {
       const problem = `${feed.reason}, but still served: take it out with remove`;
       await saveFeedSource(database, feed.feedId, { problem });
-      if (prefecture) feeds.push({ ...feed, outcome: "failed", reason: problem });
     }
   }
-  if (believed || prefecture) return { feeds };
+  if (believed) return { feeds };
   return {
     feeds,
     failure: `it drops ${lost} of its ${all} feeds, so none was removed: if that is right, sync with --prune`,

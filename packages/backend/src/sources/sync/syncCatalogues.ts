@@ -14,7 +14,7 @@ const DOWNLOADS_AT_A_TIME = 4;
 const MAX_CATALOGUE_BYTES = 64 * 2 ** 20;
 
 export interface SyncOptions {
-  /** Only this prefecture's feeds are loaded, and none is removed. */
+  /** Only this prefecture's feeds are loaded or removed. */
   prefecture?: number;
   /** The ids of feeds to leave as they are. */
   skip?: string[];

@@ -60,17 +60,15 @@ test("a catalogue that has shrunk implausibly removes nothing, until told to", a
   expect(await loadedIds()).toEqual([A, "gtfs-data/town/e"]);
 });
 
-test("a narrowed sync loads one prefecture, and reports what has ended there but removes nothing", async () => {
+test("a narrowed sync loads and removes in one prefecture, and leaves the others alone", async () => {
   publish("a", "b");
   listAtGtfsData(files, [{ feed_id: "a", feed_pref_id: 43 }, { feed_id: "b" }]);
   expect(await sync({ prefecture: 43 })).toEqual({ [A]: "added" });
   await sync();
 
   listAtGtfsData(files, [{ feed_id: "a", feed_pref_id: 43, feed_is_discontinued: true }]);
-  expect(await sync({ prefecture: 43 })).toEqual({
-    [A]: expect.stringMatching(/^failed: discontinued/),
-  });
-  expect(await loadedIds()).toEqual([A, B]);
+  expect(await sync({ prefecture: 43 })).toEqual({ [A]: "removed: discontinued" });
+  expect(await loadedIds()).toEqual([B]);
 });
 
 test("feeds imported by hand, skipped, or of a catalogue that wasn't asked, are left alone", async () => {
