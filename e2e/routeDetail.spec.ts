@@ -99,6 +99,7 @@ test("live times: a late bus is marked, shows its alert, and leaves at its live 
 
   await page.clock.fastForward("18:00");
   await expect(app.text("The bus is expected at 8:20, but may catch up.")).toBeVisible();
+  await expect(app.text("Live times are as of 8:00")).toBeVisible();
   await page.clock.fastForward("02:00");
   await expect(app.text("This bus has left")).toBeVisible();
 });

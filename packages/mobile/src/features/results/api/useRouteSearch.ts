@@ -22,9 +22,11 @@ export function useRouteSearch({ origin, destination, time }: Search): UseQueryR
   const { api, locator } = useServices();
   const walkSpeedMpm = useSettings((settings) => settings.walkSpeedMpm);
   const marginMin = useSettings((settings) => settings.marginMin);
-  const terms = { walkSpeedMpm, marginMin, language: useLanguage(), ...requestTime(time) };
+  const language = useLanguage();
+  const terms = { walkSpeedMpm, marginMin, ...requestTime(time) };
 
   return useQuery({
+    // Names come in every script, so a new language needs no new search.
     queryKey: ["routes", origin, destination, terms],
     queryFn: async ({ signal }): Promise<Answer> => {
       const from = await locate(origin, locator);
@@ -32,6 +34,7 @@ export function useRouteSearch({ origin, destination, time }: Search): UseQueryR
       const data: RoutesRequest = {
         origin: anonymousPoint(from.point),
         destination: anonymousPoint(to.point),
+        language,
         ...terms,
       };
       const request = { method: "POST", url: "/routes", data, signal };

@@ -16,7 +16,7 @@ import { useSettings } from "@/store/settingsStore";
 import { themedStyles } from "@/theme/themedStyles";
 import { useTheme } from "@/theme/ThemeProvider";
 import { type ColorName, SPACE } from "@/theme/tokens";
-import { joinWords, minuteWords, rideWords } from "../lib/legWords";
+import { durationWords, joinWords, minuteWords, rideWords } from "../lib/legWords";
 import type { JudgedOption } from "../lib/optionGroups";
 import { optionTags } from "../lib/optionTags";
 import { firstRide, isWalkEstimated, minutesBetween, ridesOf } from "../lib/rides";
@@ -144,7 +144,7 @@ function Particulars({ option }: { option: RouteOption }): ReactNode {
   const tags = optionTags(option, language);
   const facts = joinWords(
     [
-      minuteWords(minutesBetween(option.leaveBy, option.arrive), language).text,
+      durationWords(minutesBetween(option.leaveBy, option.arrive), language),
       changes > 0 ? t("row.changes", { count: changes }) : t("row.direct"),
       option.fareYen !== undefined && t("leg:fare", { yen: option.fareYen }),
     ],

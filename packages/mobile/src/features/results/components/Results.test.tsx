@@ -80,6 +80,17 @@ test("a pull, and a new walking speed, each search again", async () => {
   expect(screen.getByRole("button", { name: /bus 8:30/ })).toBeTruthy();
 });
 
+test("a drag holds the rows still, but one that never ends doesn't freeze them", async () => {
+  await renderApp({ url: "/results", replies, now: at("8:08:55") });
+  jest.setSystemTime(at("8:09:25"));
+  fireEvent(screen.getByRole("button", { name: /bus 8:17/ }), "scrollBeginDrag");
+
+  await passTime(6000);
+  expect(screen.getByRole("button", { name: /bus 8:17/ })).toBeTruthy();
+  await passTime(5000);
+  expect(screen.queryByRole("button", { name: /bus 8:17/ })).toBeNull();
+});
+
 test("the time is picked with the phone's own picker, in Japan time", async () => {
   await openResults();
   await tap("Set time", "radio");

@@ -1,5 +1,8 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import type { ScrollViewProps } from "react-native";
+
+/** A drag that another gesture takes over may never report its end. */
+const LONGEST_DRAG_MS = 10_000;
 
 type FingerHandlers = Pick<
   ScrollViewProps,
@@ -14,6 +17,13 @@ export function useHeldUnderFinger<Value>(value: Value): [Value, FingerHandlers]
   const [touched, setTouched] = useState<Value>();
   const [dragged, setDragged] = useState<Value>();
   const shown = touched ?? dragged ?? value;
+
+  useEffect(() => {
+    if (dragged === undefined) return undefined;
+    const timer = setTimeout(() => setDragged(undefined), LONGEST_DRAG_MS);
+    return () => clearTimeout(timer);
+  }, [dragged]);
+
   return [
     shown,
     {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { at, byBusAndTrain, iso, MARKET, POLES } from "../../../../test/routeOptions";
-import { headsignWords, rideWords, stationWords } from "./legWords";
+import { durationWords, headsignWords, metreWords, rideWords, stationWords } from "./legWords";
 
 const [, bus, , train] = byBusAndTrain(at("8:17")).legs;
 
@@ -50,11 +50,17 @@ test("live times say late, early or on time, and scheduled ones nothing", () => 
   expect(rideWords(bus, "en").live).toBeUndefined();
 });
 
+test("an estimated distance claims no precision, and a long way is told in hours", () => {
+  expect([metreWords(243, "ja"), metreWords(243, "ja", true)]).toEqual(["243m", "約250m"]);
+  expect([durationWords(59, "ja"), durationWords(124, "ja")]).toEqual(["59分", "2時間4分"]);
+});
+
 test("a station is called a station once", () => {
   const called = (ja: string, en: string) =>
     (["ja", "en", "vi"] as const).map(
       (language) => stationWords({ ...MARKET, names: { ja, en } }, language).text,
     );
   expect(called("熊本", "Kumamoto")).toEqual(["熊本駅", "Kumamoto Station", "Ga Kumamoto"]);
+  expect(called("体育館前", "Taiikukan Station(Gym)")[1]).toBe("Taiikukan Station(Gym)");
   expect(called("富山駅", "Toyama Sta.")).toEqual(["富山駅", "Toyama Sta.", "Toyama Sta."]);
 });

@@ -7,7 +7,7 @@ import { minutesLate } from "./rides";
 /** Headsigns that already say "for": 六合駅行き, 富山駅方面, 三国駅（丸岡駅 経由）. 銀行 is a bank. */
 const COMPLETE_HEADSIGN = /([^銀]行|行き|ゆき|方面|循環|環状線|回り|まわり|経由)[)）]?$/;
 const ENGLISH_FOR = /^(for|to|bound for) /i;
-const SAYS_STATION = /駅$|\b(station|sta\.)$|^ga /i;
+const SAYS_STATION = /駅|\bsta(tion\b|\.)|^ga /i;
 
 export interface RideWords {
   /** "Bus" or "Train" where the feed names no line. */
@@ -59,6 +59,14 @@ export function minuteWords(count: number, language: Language, isEstimated = fal
   const t = i18n.getFixedT(language, ["common", "leg"]);
   const exact = { text: t("minutes", { count }), spoken: t("spokenMinutes", { count }) };
   return isEstimated ? reword(exact, (amount) => t("leg:about", { amount })) : exact;
+}
+
+export function durationWords(totalMin: number, language: Language): string {
+  if (totalMin < 60) return minuteWords(totalMin, language).text;
+  return i18n.getFixedT(language, "leg")("hours", {
+    hours: Math.floor(totalMin / 60),
+    minutes: minuteWords(totalMin % 60, language).text,
+  });
 }
 
 export function metreWords(metres: number, language: Language, isEstimated = false): string {

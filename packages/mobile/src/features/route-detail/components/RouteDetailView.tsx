@@ -30,6 +30,7 @@ import { useNowAtTurns } from "../hooks/useNowAtTurns";
 import { ContinueButton } from "./ContinueButton";
 import { DepartureCard } from "./DepartureCard";
 import { NextBus } from "./NextBus";
+import { StaleLiveNote } from "./StaleLiveNote";
 import { Timeline } from "./Timeline";
 
 export function RouteDetailView(): ReactNode {
@@ -46,7 +47,7 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
   const { origin, destination, onward } = journey.search;
   const title = useDoorName(destination);
 
-  const { option, statuses } = useLiveOption(journey.option);
+  const { option, statuses, checkedAt = journey.answer.searchedAt } = useLiveOption(journey.option);
   const leaveBy = Date.parse(option.leaveBy);
   const departs = expectedDeparture(option);
   const now = useNowAtTurns([setOffTime(leaveBy, marginMin), leaveBy, departs]);
@@ -91,6 +92,7 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
       {journey.answer.isApproximate && (
         <Note icon={Locate} tone="tight" text={t("common:location.approximate")} />
       )}
+      <StaleLiveNote option={option} checkedAt={checkedAt} now={now} />
       <JapanTimeNote />
       {canBeTaken ? timeline : <Section title={t("chosenRoute")}>{timeline}</Section>}
       <TimesFootnote options={[option]} />

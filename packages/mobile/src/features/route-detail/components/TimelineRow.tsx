@@ -45,22 +45,23 @@ export function TimelineRow({ time, day, name, rail, children }: Props): ReactNo
       )}
       <View aria-hidden style={[styles.rail, { top: drop }]}>
         <View style={[styles.node, !rail && styles.lastNode]} />
-        <View style={styles.grow}>
-          {rail && (
+        {rail === "solid" && <View style={styles.solid} />}
+        {rail === "dotted" && (
+          <View style={styles.grow}>
             <Svg width={NODE} height="100%" style={StyleSheet.absoluteFill}>
               <Line
                 x1={NODE / 2}
                 x2={NODE / 2}
-                y1={rail === "dotted" ? 5 : 0}
+                y1={5}
                 y2="100%"
-                {...(rail === "dotted"
-                  ? { stroke: colors.outline, strokeDasharray: "0.1 7", strokeLinecap: "round" }
-                  : { stroke: colors.primary })}
-                strokeWidth={rail === "dotted" ? 3 : 4}
+                stroke={colors.outline}
+                strokeWidth={3}
+                strokeDasharray="0.1 7"
+                strokeLinecap="round"
               />
             </Svg>
-          )}
-        </View>
+          </View>
+        )}
       </View>
       <View style={[styles.content, rail && styles.spaced]}>
         <Spoken as={joinWords([clockTime(time), day, name.spoken], "phrase", language)}>
@@ -83,6 +84,7 @@ const useStyles = themedStyles((colors) => ({
   wide: { marginHorizontal: -SPACE.sm, gap: SPACE.xs },
   time: { alignItems: "flex-end" },
   rail: { width: NODE },
+  solid: { flex: 1, width: 4, alignSelf: "center", backgroundColor: colors.primary },
   grow: { flex: 1 },
   node: { height: NODE, borderRadius: RADIUS.pill, borderWidth: 3, borderColor: colors.primary },
   lastNode: { backgroundColor: colors.primary },

@@ -1,11 +1,18 @@
-import type { RideStatus, RouteOption, TripStatusReply } from "@sorosoro/contract";
+import type { Instant, RideStatus, RouteOption, TripStatusReply } from "@sorosoro/contract";
 import { useState } from "react";
 import { useTripStatus } from "@/features/trip/api/useTripStatus";
 import { applyTripStatus } from "@/features/trip/lib/applyTripStatus";
 import { latestStatuses } from "@/features/trip/lib/disruption";
 
+interface LiveOption {
+  option: RouteOption;
+  statuses: RideStatus[];
+  /** Absent until the server has been heard from again. */
+  checkedAt?: Instant;
+}
+
 /** An option at its latest times: a rider may wait on its screen for longer than live times last. */
-export function useLiveOption(found: RouteOption): { option: RouteOption; statuses: RideStatus[] } {
+export function useLiveOption(found: RouteOption): LiveOption {
   const reply = useTripStatus(found);
   const [seen, setSeen] = useState<TripStatusReply>();
   const [statuses, setStatuses] = useState<RideStatus[]>([]);
@@ -13,5 +20,9 @@ export function useLiveOption(found: RouteOption): { option: RouteOption; status
     setSeen(reply);
     setStatuses(latestStatuses(statuses, reply.rides));
   }
-  return { option: applyTripStatus(found, statuses), statuses };
+  return {
+    option: applyTripStatus(found, statuses),
+    statuses,
+    checkedAt: seen && Date.parse(seen.serverTime),
+  };
 }

@@ -12,6 +12,7 @@ export const leg = {
   fare: "¥{{yen, number}}",
   metres: "{{metres, number}}\u00a0m",
   kilometres: "{{kilometres, number}}\u00a0km",
+  hours: "{{hours}}\u00a0h {{minutes}}",
   about: "about {{amount}}",
   live: {
     onTime: "Live · on time",
@@ -21,5 +22,5 @@ export const leg = {
   alert: "Service alert",
   holidayUnconfirmed: "Holiday times not confirmed",
   signalDriver: "Signal the driver",
-  separator: { phrase: ", ", sentence: ". ", fact: " · ", paragraph: " " },
+  separator: { phrase: ", ", sentence: ". ", fact: " · " },
 } as const;

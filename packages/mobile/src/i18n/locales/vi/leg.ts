@@ -10,6 +10,7 @@ export const leg = {
   fare: "{{yen, number}}\u00a0yên",
   metres: "{{metres, number}}\u00a0m",
   kilometres: "{{kilometres, number}}\u00a0km",
+  hours: "{{hours}}\u00a0giờ {{minutes}}",
   about: "khoảng {{amount}}",
   live: {
     onTime: "Trực tiếp · đúng giờ",
@@ -19,5 +20,5 @@ export const leg = {
   alert: "Có thông báo vận hành",
   holidayUnconfirmed: "Giờ ngày lễ chưa xác nhận",
   signalDriver: "Hãy vẫy tay để đón xe",
-  separator: { phrase: ", ", sentence: ". ", fact: " · ", paragraph: " " },
+  separator: { phrase: ", ", sentence: ". ", fact: " · " },
 };
