@@ -15,7 +15,7 @@ import { loadTimetable } from "../src/timetable/loadTimetable";
 import { type FeedSketch, writeFeed } from "./feedFiles";
 import { createTestDatabase } from "./testDatabase";
 
-export const THURSDAY = "2026-06-18";
+const THURSDAY = "2026-06-18";
 
 /** A place on one straight road, so many metres' walk along it. */
 export function at(metres: number): [number, number] {

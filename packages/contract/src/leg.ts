@@ -5,7 +5,7 @@ import { namesSchema } from "./names";
 
 export const polylineSchema = z.string().describe("An encoded polyline, five decimals.");
 
-export const legEndSchema = pointSchema.extend({
+const legEndSchema = pointSchema.extend({
   names: namesSchema.optional().describe("Absent at the origin and the destination."),
   bay: z.string().optional().describe("The bay or platform, without a word for either: 51, A."),
 });

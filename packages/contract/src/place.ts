@@ -3,12 +3,9 @@ import { pointSchema } from "./geo";
 import { PLACE_QUERY_LENGTH } from "./limits";
 import { languageSchema, namesSchema } from "./names";
 
-export const placeKindSchema = z.enum(["address", "station", "stop", "current"]);
-export type PlaceKind = z.infer<typeof placeKindSchema>;
-
 export const placeSchema = pointSchema.extend({
   id: z.string(),
-  kind: placeKindSchema,
+  kind: z.enum(["address", "station", "stop", "current"]),
   name: z.string(),
   stopId: z.string().optional(),
   names: namesSchema.optional(),

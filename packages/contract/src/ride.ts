@@ -11,7 +11,7 @@ export const ridesRequestSchema = z.object({
 });
 export type RidesRequest = z.infer<typeof ridesRequestSchema>;
 
-export const rideDetailSchema = z.object({
+const rideDetailSchema = z.object({
   rideId: rideIdSchema,
   stops: z
     .array(pointSchema.extend({ names: namesSchema, time: dateTimeSchema }))

@@ -47,7 +47,7 @@ export const routeOptionSchema = z.object({
 });
 export type RouteOption = z.infer<typeof routeOptionSchema>;
 
-export const emptyReasonSchema = z.enum([
+const emptyReasonSchema = z.enum([
   "no_stops",
   "timetable_expired",
   "no_departures",

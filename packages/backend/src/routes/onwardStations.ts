@@ -4,6 +4,7 @@ import type { Boarding, TimeWindow } from "../planner/journey";
 import { alightingsAfter } from "../planner/network";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { arrivalAt } from "../timetable/timedRun";
+import type { Timetable } from "../timetable/timetable";
 import { lookAround, type Surroundings } from "./surroundings";
 
 const MAX_STATIONS = 3;
@@ -14,6 +15,23 @@ const MAX_STATIONS_TRIED = 6;
 const TRAIN_METRES_PER_S = 8;
 const JUNCTION_BONUS_S = 180;
 const MAX_LINES_COUNTED = 5;
+/** Trains whose timetable is loaded are known not to get there, so they can only lead to a change. */
+const KNOWN_LINES_PENALTY_S = 45 * 60;
+
+function hasOnlyKnownLines(
+  { walking, poles, network, courses }: Timetable,
+  station: Station,
+): boolean {
+  const known = walking
+    .polesNear(station, MAX_CHANGE_WALK_M)
+    .walks.filter(({ pole }) => station.names.ja.startsWith(poles[pole].names.ja))
+    .flatMap(({ pole }) =>
+      Array.from(callsAt(network, pole), (call) => courses[network.callPattern[call]]),
+    )
+    .map(({ feed, patterns }) => feed.edition.lines[patterns[0].line])
+    .filter(({ mode }) => mode === "train");
+  return new Set(known).size >= station.lineCount;
+}
 
 /** By pole: when a first bus gets there soonest. */
 function arrivalsFrom(
@@ -59,6 +77,11 @@ export function onwardStations(
         JUNCTION_BONUS_S * Math.min(station.lineCount, MAX_LINES_COUNTED);
       promise.set(station, Math.min(estimate, promise.get(station) ?? Infinity));
     }
+  }
+
+  for (const [station, estimate] of promise) {
+    if (hasOnlyKnownLines(timetable, station))
+      promise.set(station, estimate + KNOWN_LINES_PENALTY_S);
   }
 
   const places: Place[] = [];

@@ -1,5 +1,5 @@
 import { formatDay } from "@sorosoro/contract";
-import { Command, Option } from "commander";
+import { Command } from "commander";
 import type { Database } from "../../core/database";
 import type { ImportReport } from "../../feeds/importFeed";
 import { readCatalogues } from "../../integrations/readCatalogues";
@@ -46,14 +46,10 @@ function print(reports: CatalogueReport[]): void {
 export function syncCommand(database: Database): Command {
   return new Command("sync")
     .description("load what has changed in the open catalogues, and take out what has ended")
-    .option("--prefecture <N>", "only this prefecture's feeds; removes none", prefectureArgument)
+    .option("--prefecture <N>", "only this prefecture's feeds", prefectureArgument)
     .option("--list <FILE...>", "also your own list of permanent addresses: a CSV file or URL")
     .option("--skip <ID...>", "neither load nor remove these feeds")
-    .addOption(
-      new Option("--prune", "remove what is no longer listed, however much that is").conflicts(
-        "prefecture",
-      ),
-    )
+    .option("--prune", "remove what is no longer listed, however much that is")
     .action(async ({ list = [], ...options }: SyncOptions & { list?: string[] }) => {
       const catalogues = readCatalogues(list);
       print(

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { along, inBrief, poleAt, ridesOf, useSketchedTowns } from "../../../test/sketchedTown";
+import { along, at, inBrief, poleAt, ridesOf, useSketchedTowns } from "../../../test/sketchedTown";
+import { indexStations } from "../../timetable/stationIndex";
 
 const townOf = useSketchedTowns();
 const stops = along({ A: 0, B: 5000, C: 20_000 });
@@ -77,6 +78,23 @@ describe("an empty list", () => {
     const reply = town.search(0, 60_000, "08:00");
     expect(reply.reason).toBe("no_connection");
     expect(reply.stations.map(({ name }) => name)).toEqual(["北駅", "南駅"]);
+  });
+
+  test("puts a station with an unpublished line before one whose only line doesn't get there", async () => {
+    const town = await townOf({
+      stops: { ...stops, ...along({ Y: -5000, 北: 5100, 遠: 9000 }) },
+      lines: { R: { route_type: 0 } },
+      trips: ["1: A 08:10, B 08:25", "2: A 08:10, Y 08:20", "R: 北 08:40, 遠 08:50"],
+    });
+    const station = (ja, [lat, lon]) => ({ id: ja, names: { ja }, lat, lon, lineCount: 1 });
+    town.timetable.stations = indexStations([
+      station("北駅", at(5100)),
+      station("本線駅", at(-5100)),
+    ]);
+    expect(town.search(0, 60_000, "08:00").stations.map(({ name }) => name)).toEqual([
+      "本線駅",
+      "北駅",
+    ]);
   });
 
   test("says to walk when the destination is within 800 m", async () => {
