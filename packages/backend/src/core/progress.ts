@@ -1,5 +1,5 @@
 /** How far a long job has come, in any unit. */
-export interface Progress {
+interface Progress {
   step: string;
   done?: number;
   total?: number;

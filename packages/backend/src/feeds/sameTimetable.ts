@@ -31,6 +31,7 @@ interface Outline {
   /** By pole: its stop's number. */
   stops: number[];
   lines: LineOutline[];
+  operators: Operator[];
 }
 
 const ANY_DAY = 0b111_1111;
@@ -70,7 +71,7 @@ function outlineOf(edition: Edition, numberOf: (pole: Pole) => number): Outline 
     }
     for (const pole of pattern.poles) line.stops.add(stops[pole]);
   }
-  return { stops, lines: [...lines.values()] };
+  return { stops, lines: [...lines.values()], operators: edition.operators };
 }
 
 /** Each trip as its two ends and their times. */
@@ -107,20 +108,22 @@ function routesOf({ patterns }: LineOutline): number[] {
   return [...new Set(patterns.map(({ line }) => line))];
 }
 
-/** One operator's stops, although its lines may all have been renamed and retimed. */
+function shareAnOperator(a: Outline, b: Outline): boolean {
+  return a.operators.some((own) => b.operators.some((other) => isSameOperator(own, other)));
+}
+
+/** The same stops and kind of vehicle, although every line may have been renamed and retimed. */
 function isSameNetwork(a: Outline, b: Outline): boolean {
   return (
     shareInCommon(new Set(a.stops), new Set(b.stops)) >= NEARLY_ALL &&
-    b.lines.some(
-      ({ operator, isBus }) =>
-        isBus === a.lines[0].isBus && isSameOperator(operator, a.lines[0].operator),
-    )
+    b.lines.some(({ isBus }) => isBus === a.lines[0].isBus)
   );
 }
 
 /**
  * Two lines are one if they share most of their stops, a day of the week, and two of these three:
- * operator, name, trips. Two editions are one timetable if that holds for half the lines of each.
+ * operator, name, trips. Two editions are one timetable if that holds for half the lines of each,
+ * or for nearly all if their operators differ: two towns may both publish the line between them.
  */
 function compare(a: Outline, b: Outline): Likeness {
   const matched = new Set<LineOutline>();
@@ -140,14 +143,14 @@ function compare(a: Outline, b: Outline): Likeness {
       if (sameTrips) sharedLines.push([routesOf(line), routesOf(other)]);
     }
   }
-  const halfMatch = ({ lines }: Outline): boolean =>
-    lines.filter((line) => matched.has(line)).length / lines.length >= 0.5;
-  const sameNetwork = isSameNetwork(a, b);
-  return {
-    same: (halfMatch(a) && halfMatch(b)) || (sameNetwork && new Set(a.stops).size >= LARGE_NETWORK),
-    similar: halfMatch(b) || sameNetwork,
-    sharedLines,
-  };
+  const oneOperator = shareAnOperator(a, b);
+  const isMatched = ({ lines }: Outline): boolean =>
+    lines.filter((line) => matched.has(line)).length / lines.length >=
+    (oneOperator ? 0.5 : NEARLY_ALL);
+  const sameNetwork = oneOperator && isSameNetwork(a, b);
+  const same =
+    (isMatched(a) && isMatched(b)) || (sameNetwork && new Set(a.stops).size >= LARGE_NETWORK);
+  return { same, similar: same || sameNetwork || (oneOperator && isMatched(b)), sharedLines };
 }
 
 /** Tells how like a new edition is to each stored one. */

@@ -22,7 +22,8 @@ const STATION = 1;
 function readLocation(row: Row, id: string, translate: Translate): Location {
   const type = row.optional("location_type", LOCATION_TYPE) ?? 0;
   const parentId = row.text("parent_station");
-  const names = translate(row.requiredText("stop_name"), "stops.stop_name", id);
+  const name = type > STATION ? row.text("stop_name") : row.requiredText("stop_name");
+  const names = translate(name, "stops.stop_name", id);
   const zone = row.text("zone_id");
   // The reference forbids a trip to call at a station, but small feeds have them do so.
   if (type > STATION || (type === STATION && !row.text("stop_lat"))) return { names, zone };

@@ -48,8 +48,9 @@ export async function readTranslations(tables: FeedTables): Promise<Translate> {
       // Some feeds write NULL for no id, so a row is filed under whatever it gives.
       const keys = [byRecord(field, field.startsWith("stop_times") ? ids : ids.slice(0, 1))];
       if (text) keys.push(byText(text, field), byText(text));
-      for (const key of keys)
+      for (const key of keys) {
         remember(known, key, (): Partial<Names> => ({}))[script] ??= translation;
+      }
     },
   );
 

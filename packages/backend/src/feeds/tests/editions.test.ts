@@ -261,6 +261,14 @@ test("an operator's day and night feeds both run, on the very same stops", async
   expect(await runningOn()).toEqual([OLD, OTHER]);
 });
 
+test("a line that two towns publish runs once, and hides none of their others", async () => {
+  const own = "2: B 09:00, C 09:10";
+  await load({ operator: "北町", trips: [OLD, own] });
+  await load({ operator: "南町", trips: [OLD] });
+  expect(await feedIds()).toEqual(["gtfs", "gtfs-2"]);
+  expect(await runningOn()).toEqual([OLD, own]);
+});
+
 test("a line's weekday and Sunday feeds both run", async () => {
   await load({ trips: [OLD.replace(":", " service_id=weekday:")] }, "weekday.zip");
   await load({ trips: [NEW.replace(":", " service_id=sunday:")] }, "sunday.zip");
