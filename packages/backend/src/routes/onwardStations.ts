@@ -1,7 +1,7 @@
 import { MAX_CHANGE_WALK_M, nameIn, type Place, straightMetres } from "@sorosoro/contract";
 import type { Station } from "../places/loadStations";
 import type { Boarding, TimeWindow } from "../planner/journey";
-import { alightingsAfter } from "../planner/network";
+import { alightingsAfter, callsAt } from "../planner/network";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { arrivalAt } from "../timetable/timedRun";
 import type { Timetable } from "../timetable/timetable";
