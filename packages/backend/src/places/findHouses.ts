@@ -3,7 +3,7 @@ import { QueryTypes } from "sequelize";
 import type { Database } from "../core/database";
 import { withoutParticles, writtenKey } from "./keys/writtenKey";
 
-export interface WantedHouse {
+interface WantedHouse {
   municipality: number | null;
   /** With its chōme: 春日一丁目. */
   town: string;
@@ -25,12 +25,12 @@ export async function findHouses(
   database: Database,
   wanted: readonly WantedHouse[],
 ): Promise<(House | undefined)[]> {
+  if (wanted.every(({ numbers }) => numbers.length === 0)) return [];
   const candidates = wanted.flatMap(({ municipality, town, numbers }, at) =>
     [...new Set([numbers.slice(0, 3).join("-"), numbers.slice(0, 2).join("-")])]
       .filter(Boolean)
       .map((number) => ({ at, municipality, town: townKey(town), number })),
   );
-  if (candidates.length === 0) return [];
   const found = await database.query<{
     at: number;
     number: string;

@@ -44,11 +44,13 @@ function asksForHouse({ house = [], partial, traits }: Probe): boolean {
   return partial ? (traits & Trait.town) !== 0 : house.length > 0;
 }
 
-function resultOf(match: Match, typed: string): Result {
-  const { ja, kana } = match.record.names;
-  const score = match.score + (ja === typed || kana === toHiragana(typed) ? AS_TYPED_BONUS : 0);
+function resultOf(match: Match, typed: readonly string[]): Result {
+  const { ja, kana = ja } = match.record.names;
+  const score = match.score + (typed.includes(ja) || typed.includes(kana) ? AS_TYPED_BONUS : 0);
   const groups = match.namesakes ? groupRecords([match, ...match.namesakes]) : [];
-  return { ...mergeRecords(groups.find((group) => group.includes(match)) ?? [match]), score };
+  const group = groups.find((one) => one.includes(match)) ?? [match];
+  const { record, municipality } = match.record.sort === "town" ? match : mergeRecords(group);
+  return { record, municipality, score };
 }
 
 /** Dozens of hamlets are called しん, and whoever has typed that much is more likely bound for 新宿. */
@@ -77,7 +79,7 @@ export async function rankMatches(
       numbers: probe.house ?? [],
     })),
   );
-  const typed = query.normalize("NFKC");
+  const typed = [query, toHiragana(query.normalize("NFKC"))];
   const results = matches
     .map((match, at): Result => {
       const [result, house] = [resultOf(match, typed), houses[at]];

@@ -11,7 +11,7 @@ import { nameProbes, splitPlaceWord } from "./nameProbes";
 import type { Probe } from "./probe";
 
 /** What to look up for a query. The later sets cost more, and most searches never need them. */
-export interface ParsedQuery {
+interface ParsedQuery {
   asTyped: Probe[];
   misspelt(): Probe[];
   inPart(): Probe[];
