@@ -3,6 +3,7 @@ import type { Transaction } from "sequelize";
 import { copyRows, type CopyValue } from "../core/copyRows";
 import type { Database } from "../core/database";
 import { markDataChanged } from "../core/dataRevision";
+import { InputError } from "../core/inputError";
 import type { OnProgress } from "../core/progress";
 import { indexLandmarks, removeLandmarks } from "../places/indexLandmarks";
 import { recordSource } from "../sources/recordSource";
@@ -10,7 +11,6 @@ import { type Extract, readExtract } from "./extracts/readExtract";
 import { isCutShortCopy, replacedBy, sampleWayIds } from "./extracts/replacement";
 import { type ExtractRow, streetModels } from "./models";
 import { STREETS_FORMAT } from "./network/tileStreets";
-import { ExtractError } from "./osm/osmFile";
 
 export interface StreetsReport {
   wayCount: number;
@@ -32,7 +32,7 @@ async function storeExtract(
     others.flatMap(({ edgeNodes }) => edgeNodes).map(([id, x, y]) => [id, { x, y }]),
   );
   const { tiles, edgeNodes } = ways.layOut({ positions, bounds, neighbours });
-  if (tiles.tileCount === 0) throw new ExtractError("the file holds no streets that can be walked");
+  if (tiles.tileCount === 0) throw new InputError("the file holds no streets that can be walked");
 
   const { id } = await streetModels(database).extracts.create(
     {
@@ -90,7 +90,7 @@ export async function importStreets(
     const others = loaded.filter((row) => !replaced.includes(row));
     const fuller = replaced.find((earlier) => isCutShortCopy(extract, earlier));
     if (fuller) {
-      throw new ExtractError(`the file is cut short: it holds only the start of ${fuller.name}`);
+      throw new InputError(`the file is cut short: it holds only the start of ${fuller.name}`);
     }
     await extracts.destroy({ where: { id: replaced.map(({ id }) => id) }, transaction });
     await storeExtract(database, transaction, basename(path), extract, others);

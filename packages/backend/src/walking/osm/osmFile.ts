@@ -2,6 +2,7 @@ import { type FileHandle, open } from "node:fs/promises";
 import { promisify } from "node:util";
 import { inflate } from "node:zlib";
 import { PbfReader } from "pbf";
+import { InputError } from "../../core/inputError";
 import { type OsmHeader, type OsmVisitor, readHeaderBlock, visitDataBlock } from "./osmBlock";
 
 // The format and its limits: https://wiki.openstreetmap.org/wiki/PBF_Format
@@ -9,12 +10,9 @@ const MAX_FRAME_BYTES = 64 * 2 ** 10;
 const MAX_BLOCK_BYTES = 32 * 2 ** 20;
 const KNOWN_FEATURES = ["OsmSchema-V0.6", "DenseNodes"];
 
-/** A fault in the file, in words for whoever is loading it. */
-export class ExtractError extends Error {}
-
 async function readBytes(file: FileHandle, position: number, length: number): Promise<Buffer> {
   const { buffer, bytesRead } = await file.read(Buffer.alloc(length), 0, length, position);
-  if (bytesRead < length) throw new ExtractError("the file is cut short: download it again");
+  if (bytesRead < length) throw new InputError("the file is cut short: download it again");
   return buffer;
 }
 
@@ -56,7 +54,7 @@ async function readBlock(
 function checkedHeader(block: Uint8Array): OsmHeader {
   const header = readHeaderBlock(block);
   const unknown = header.requiredFeatures.find((feature) => !KNOWN_FEATURES.includes(feature));
-  if (unknown) throw new ExtractError(`this is not an ordinary extract: it has ${unknown}`);
+  if (unknown) throw new InputError(`this is not an ordinary extract: it has ${unknown}`);
   return header;
 }
 
@@ -67,7 +65,7 @@ export async function visitOsmFile(
   onRead?: (bytes: number, total: number) => void,
 ): Promise<OsmHeader> {
   const file = await open(path).catch((error: NodeJS.ErrnoException) => {
-    throw new ExtractError(error.code === "ENOENT" ? "there is no such file" : error.message);
+    throw new InputError(error.code === "ENOENT" ? "there is no such file" : error.message);
   });
   let position = 0;
   try {
@@ -82,11 +80,11 @@ export async function visitOsmFile(
     }
     return header;
   } catch (error) {
-    if (error instanceof ExtractError) throw error;
+    if (error instanceof InputError) throw error;
     const fault = position
       ? `the file is damaged at byte ${position}`
       : "this is not an .osm.pbf file that can be read";
-    throw new ExtractError(`${fault} (${(error as Error).message})`, { cause: error });
+    throw new InputError(`${fault} (${(error as Error).message})`, { cause: error });
   } finally {
     await file.close();
   }

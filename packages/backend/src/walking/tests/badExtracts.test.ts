@@ -11,8 +11,9 @@ import {
   writeOsmFile,
 } from "../../../test/osmFiles";
 import { readDataRevision } from "../../core/dataRevision";
+import { InputError } from "../../core/inputError";
 import { importStreets } from "../importStreets";
-import { ExtractError, visitOsmFile } from "../osm/osmFile";
+import { visitOsmFile } from "../osm/osmFile";
 import { streetsDatabase } from "./streetsDatabase";
 
 const { database, add, clear, walk, walkingAmong } = await streetsDatabase();
@@ -150,7 +151,7 @@ it("loads any damaged file or refuses it in plain words, and can search whatever
       const revision = await readDataRevision(database);
       const outcome = await importBytes(bytes).catch((error) => error);
       if (outcome instanceof Error) {
-        expect(outcome).toBeInstanceOf(ExtractError);
+        expect(outcome).toBeInstanceOf(InputError);
         expect(await readDataRevision(database)).toBe(revision);
       } else {
         const walking = await walkingAmong(at(900, 200));
