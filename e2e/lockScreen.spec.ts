@@ -122,6 +122,7 @@ test("iOS shows a bus over four hours off once the app is opened within range", 
   await expect(app.text(/Open Sorosoro after 9:01/)).toBeVisible();
   expect(await lockScreen(app, "8:30")).toEqual([]);
   expect(await lockScreen(app, "12:52", "alert")).toHaveLength(1);
+  await app.sweep("trip-banner-too-early");
 
   await waitUntil(app, "9:01");
   await returnToApp(app);
@@ -139,6 +140,7 @@ test("an alert that Android may hold back is flagged, holds true, and can be tur
   expect(await lockScreen(app, "8:16", "alert")).toEqual([
     "Set off at 8:09 | Leave by 8:12 at the latest. 都01 is scheduled to leave Aoyama Gakuin at 8:17.",
   ]);
+  await app.sweep("trip-banner-late-alert");
 
   await page.goto("/settings");
   await page.getByRole("switch", { name: "Set-off alert" }).click();

@@ -4,7 +4,7 @@ import { at, byBusAndTrain } from "../../packages/mobile/test/routeOptions";
 import { type App, expect } from "./app";
 
 /** Set off 8:09, leave by 8:12, bus 8:17 to 8:26, train 8:31 to 8:41, at the door 8:44. */
-export const OPTION = byBusAndTrain(at("8:17"));
+const OPTION = byBusAndTrain(at("8:17"));
 export const [, BUS, , TRAIN] = OPTION.legs;
 
 export function banner({ page }: App) {

@@ -1,29 +1,24 @@
 import { MINUTE_MS } from "@sorosoro/contract";
 import BellOff from "lucide-react-native/icons/bell-off";
-import History from "lucide-react-native/icons/history";
 import Lock from "lucide-react-native/icons/lock";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Note } from "@/components/ui/note/Note";
-import { clockTime, dayAndTime } from "@/i18n/formatTime";
+import { StaleLiveNote } from "@/features/route-detail/components/StaleLiveNote";
+import { dayAndTime } from "@/i18n/formatTime";
 import { useServices } from "@/services/services";
 import { deviceTime } from "@/store/clockStore";
 import type { ActiveTrip } from "../lib/activeTrip";
 import { useLockScreenOutcome } from "../store/lockScreenStore";
 
-/** The server, too, stops trusting live times at this age. */
-const LIVE_FOR_MS = 3 * MINUTE_MS;
-
 /** Whatever the rider might count on and shouldn't: the Lock Screen, the alert, old live times. */
 export function TrackingNotes({ trip }: { trip: ActiveTrip }): ReactNode {
-  const { t } = useTranslation("trip");
   const { state, isBusLost, now, option, checkedAt } = trip;
   const isCounting = (state === "pending" || state === "leaveNow") && !isBusLost;
-  const isLiveStale = option.legs.some(({ live }) => live) && now - checkedAt > LIVE_FOR_MS;
   return (
     <>
       {isCounting && <SystemNotes trip={trip} />}
-      {isLiveStale && <Note icon={History} text={t("staleLive", { time: clockTime(checkedAt) })} />}
+      <StaleLiveNote option={option} checkedAt={checkedAt} now={now} />
     </>
   );
 }
