@@ -43,7 +43,7 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.field, focused && styles.focused, error !== undefined && styles.wrong]}>
-        {icon && !stacked && <Icon icon={icon} size={18} />}
+        {icon && !(stacked && trailing) && <Icon icon={icon} size={18} />}
         <TextInput
           aria-label={label}
           defaultValue={firstText}
