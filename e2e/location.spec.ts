@@ -12,6 +12,8 @@ test("acceptance check 1: denied location", async ({ app, page }) => {
 
   await expect(page.getByRole("heading", { name: "Where from?" })).toBeVisible();
   await expect(app.text("Location isn’t allowed")).toBeVisible();
+  await page.getByRole("searchbox").fill("s");
+  await expect(app.text("Type at least 2 characters.")).toBeVisible();
   await app.sweep("place-search-denied");
 });
 

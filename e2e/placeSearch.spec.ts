@@ -1,5 +1,12 @@
 import { expect, NOW, test } from "./harness/app";
-import { ROPPONGI, SHIBUYA, SUMIYOSHI_TOWN, TSUKIJI } from "./harness/places";
+import {
+  ROPPONGI,
+  SHIBUYA,
+  SUMIYOSHI_STATION,
+  SUMIYOSHI_STOP,
+  SUMIYOSHI_TOWN,
+  TSUKIJI,
+} from "./harness/places";
 
 const path = "/place-search";
 
@@ -23,8 +30,13 @@ test("before typing, it offers here, saved places and recent places", async ({ a
 
 test("results say what and where each place is", async ({ app, page }) => {
   await app.open({ path });
-  await page.getByRole("searchbox").fill("sumiyoshi");
+  await app.api.stall("/places");
+  await page.getByRole("searchbox").fill("sumi");
+  await expect(page.getByRole("progressbar", { name: "Searching places…" })).toBeVisible();
+  await app.sweep("place-search-waiting");
 
+  await app.api.answer("/places", { places: [SUMIYOSHI_STATION, SUMIYOSHI_STOP, SUMIYOSHI_TOWN] });
+  await page.getByRole("searchbox").fill("sumiyoshi");
   await expect(page.getByTestId("found-place")).toContainText([
     "Sumiyoshi住吉Station · Koto, Tokyo",
     "Bus stop · Sample Bus · Koto, Tokyo",
@@ -33,6 +45,7 @@ test("results say what and where each place is", async ({ app, page }) => {
   await app.sweep("place-search-results");
   await expect(page.getByRole("searchbox")).toHaveValue("sumiyoshi");
 
+  await app.api.answer("/places", { places: [] });
   await page.getByRole("searchbox").fill("atlantis");
   await expect(app.text("No places found")).toBeVisible();
   await app.sweep("place-search-none");
@@ -89,6 +102,7 @@ test("a failure offers Retry, and a lost connection recovers by itself", async (
   await app.open({ path });
   await page.getByRole("searchbox").fill("roppongi");
   await expect(app.text("Search failed")).toBeVisible();
+  await app.sweep("place-search-failed");
 
   await app.control({ offline: true });
   await app.button("Retry").click();

@@ -72,4 +72,5 @@ test("the privacy notice and the licences are in the app", async ({ app, page })
   await app.sweep("licences");
   await app.button(/^@babel\/runtime/).click();
   await expect(page.getByRole("dialog")).toContainText("Permission is hereby granted");
+  await app.sweep("licence-text");
 });
