@@ -6,20 +6,25 @@ import { Sheet } from "@/components/ui/sheet/Sheet";
 import { SwitchRow } from "@/components/ui/switch-row/SwitchRow";
 import { useControls } from "../controls";
 import type { Controls } from "../controlsSchema";
+import { LockScreenPreview } from "../lock-screen/LockScreenPreview";
 import { ClockControl } from "./ClockControl";
 import { PositionControl } from "./PositionControl";
 
-interface ControlProps<Name extends "access" | "promptAnswer" | "server" | "textScale"> {
+type ChoiceName =
+  | "access"
+  | "lockScreen"
+  | "lockScreenAccess"
+  | "promptAnswer"
+  | "server"
+  | "textScale";
+
+interface ControlProps<Name extends ChoiceName> {
   name: Name;
   title: string;
   options: [Controls[Name], string][];
 }
 
-function Control<Name extends "access" | "promptAnswer" | "server" | "textScale">({
-  name,
-  title,
-  options,
-}: ControlProps<Name>): ReactNode {
+function Control<Name extends ChoiceName>({ name, title, options }: ControlProps<Name>): ReactNode {
   return (
     <Section title={title}>
       <Choice
@@ -85,6 +90,25 @@ export function ControlsSheet({ onClose }: { onClose: () => void }): ReactNode {
         title="Text size"
         options={[0.823, 1, 1.353, 1.786, 2.643, 3.571].map((scale) => [scale, `${scale}×`])}
       />
+      <Control
+        name="lockScreen"
+        title="Lock Screen"
+        options={[
+          ["none", "None"],
+          ["ios", "As iOS"],
+          ["android", "As Android"],
+        ]}
+      />
+      <Control
+        name="lockScreenAccess"
+        title="Notifications"
+        options={[
+          ["allowed", "Allowed"],
+          ["inexactAlarms", "No exact alarms"],
+          ["refused", "Refused"],
+        ]}
+      />
+      <LockScreenPreview onTap={close} />
     </Sheet>
   );
 }
