@@ -134,8 +134,9 @@ let scratch: string | undefined;
 /** Writes files to a new temporary path that ends in `name`: a zip or, without `.zip`, a folder. */
 export function writeFiles(files: FeedFiles, name = "gtfs.zip"): string {
   if (!scratch) {
-    scratch = mkdtempSync(join(tmpdir(), "sorosoro-feeds-"));
-    const remove = () => rmSync(scratch, { recursive: true, force: true });
+    const folder = mkdtempSync(join(tmpdir(), "sorosoro-feeds-"));
+    scratch = folder;
+    const remove = () => rmSync(folder, { recursive: true, force: true });
     process.once("exit", remove);
     // This is how vitest ends its workers, and it skips "exit".
     process.once("SIGTERM", () => {
