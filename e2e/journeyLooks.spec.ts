@@ -16,20 +16,27 @@ import {
 
 const operatorNames = { ja: "産交バス", en: "Sanko Bus" };
 
-const EMPTY_LISTS: Partial<RoutesReply>[] = [
-  { coverage: "none", reason: "no_stops" },
-  {
+/** By the words that each must show. */
+const EMPTY_LISTS: Record<string, Partial<RoutesReply>> = {
+  "within an 800 m walk": { coverage: "none", reason: "no_stops" },
+  "Sanko Bus ran out on 31 Mar 2026": {
     coverage: "none",
     reason: "timetable_expired",
     timetable: { operatorNames, endedOn: "2026-03-31" },
   },
-  {
+  "at 6:32 tomorrow": {
     reason: "no_departures",
     nextOption: byBus(at("6:32", "2026-12-04"), at("6:55", "2026-12-04")),
   },
-  { reason: "booking_required", booking: { operatorNames, phone: "096-000-0000" } },
-  { reason: "short_walk", walk: { distanceM: 450, minutes: 6, alongStreets: false } },
-];
+  "Call 096-000-0000": {
+    reason: "booking_required",
+    booking: { operatorNames, phone: "096-000-0000" },
+  },
+  "takes about 6 min": {
+    reason: "short_walk",
+    walk: { distanceM: 450, minutes: 6, alongStreets: false },
+  },
+};
 
 test("results, with every kind of row", async ({ app }) => {
   const options = [THREE_BUSES[0], EVENTFUL, byBus(at("23:58"), at("0:24", "2026-12-04"))];
@@ -59,13 +66,16 @@ test("results, searching and failed", async ({ app, page }) => {
   await app.sweep("results-failed");
 });
 
-for (const reply of EMPTY_LISTS) {
-  test(`results, empty for ${reply.reason}`, async ({ app }) => {
-    await openResults(app, reply);
+test("results, empty for each reason", async ({ app }) => {
+  await openResults(app, { coverage: "none" });
+  for (const [words, reply] of Object.entries(EMPTY_LISTS)) {
+    await app.api.answer("/routes", { coverage: "ok", ...reply });
+    await app.button("Refresh").click();
+    await expect(app.text(words)).toBeVisible();
     await expect(app.button("Open in map app")).toBeVisible();
     await app.sweep(`results-${reply.reason}`);
-  });
-}
+  }
+});
 
 test.describe("abroad, with an approximate position", () => {
   test.use({ timezoneId: "Asia/Ho_Chi_Minh" });

@@ -6,6 +6,7 @@ import type React from "react";
 import { AccessibilityInfo, Linking, NativeModules, Platform, RefreshControl } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
 import { timelineSteps } from "@/features/route-detail/lib/timelineSteps";
+import { useTimetableRide } from "@/features/stop-timetable/store/timetableRideStore";
 import { CURRENT_LOCATION } from "@/lib/endpoint";
 import { handoffLinks } from "@/services/handoff/handoffLinks";
 import { GoogleMap } from "@/services/map/GoogleMap";
@@ -14,6 +15,7 @@ import { useSearch } from "@/store/searchStore";
 import { changeSettings } from "@/store/settingsStore";
 import { passTime, renderApp } from "../../../../test/renderApp";
 import { at, byBus, byBusAndTrain, HOME, iso, MARKET, POLES } from "../../../../test/routeOptions";
+import { useJourney } from "../store/journeyStore";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
 jest.mock("react-native-maps", () => {
@@ -65,6 +67,16 @@ test("results and Leave now are announced; the countdown is silent and redraws o
   await passTime(45_000);
   expect(announce.mock.calls.flat()).toEqual(["1 route found", "Leave now"]);
 });
+
+test.each(["/results", "/to-station", "/route", "/map", "/stop-timetable"])(
+  "%s, opened with nothing to show, leads home",
+  async (url) => {
+    useSearch.setState({ destination: undefined });
+    useJourney.setState({}, true);
+    useTimetableRide.setState({}, true);
+    expect((await renderApp({ url })).getPathname()).toBe("/");
+  },
+);
 
 test("a pull, and a new walking speed, each search again", async () => {
   await openResults();
