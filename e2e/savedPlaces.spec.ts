@@ -1,3 +1,4 @@
+import type { Locator } from "@playwright/test";
 import { type App, expect, test } from "./harness/app";
 import { ROPPONGI, SUMIYOSHI_STOP, SUMIYOSHI_TOWN } from "./harness/places";
 
@@ -89,6 +90,25 @@ test("dragging a handle reorders the places, on the home screen too", async ({ a
   await expect.poll(() => labels(app)).toEqual(["Work", "Clinic", "Home"]);
   await app.button("Back").click();
   await expect(app.button(/^(Home|Work|Clinic)$/)).toHaveText(["Work", "Clinic", "Home"]);
+});
+
+test("a drag scrolls a list that is longer than the screen, down and up", async ({ app, page }) => {
+  const names = Array.from({ length: 20 }, (_, index) => `Place ${index + 1}`);
+  await app.open({ path, saved: Object.fromEntries(names.map((id) => [id, { ...ROPPONGI, id }])) });
+
+  async function holdFirstPlaceAt(y: number, untilInView: Locator) {
+    const row = app.button(/^Place 1,/).locator("..");
+    await row.getByTestId("drag-handle").hover();
+    await page.mouse.down();
+    await page.mouse.move(350, y, { steps: 4 });
+    await expect(untilInView).toBeInViewport({ ratio: 1, timeout: 60_000 });
+    await page.mouse.up();
+  }
+
+  await holdFirstPlaceAt(840, app.text("drag it to reorder"));
+  await expect.poll(() => labels(app)).toEqual([...names.slice(1), "Place 1"]);
+  await holdFirstPlaceAt(0, app.button(/^Place 2,/));
+  await expect.poll(() => labels(app)).toEqual(names);
 });
 
 test("a change that can't be stored is shown, and can be tried again", async ({ app, page }) => {

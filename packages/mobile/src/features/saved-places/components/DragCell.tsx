@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { dropIndex, makesWay } from "../lib/dropIndex";
-import { useDrag } from "../store/dragStore";
+import { draggedBy, useDrag } from "../store/dragStore";
 
 const MAKE_WAY_MS = 160;
 
@@ -17,8 +17,8 @@ export function DragCell({
   const from = useDrag(({ drag }) => drag?.from);
   const offset = useDrag(({ drag }) => {
     if (!drag) return 0;
-    if (index === drag.from) return drag.distance;
-    const to = dropIndex(drag.heights, drag.from, drag.distance);
+    if (index === drag.from) return draggedBy(drag);
+    const to = dropIndex(drag.heights, drag.from, draggedBy(drag));
     return makesWay(index, drag.from, to) * drag.heights[drag.from];
   });
   // On the drop the list itself puts each row in its new place, so nothing slides then.

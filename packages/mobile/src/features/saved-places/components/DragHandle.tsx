@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Icon } from "@/components/ui/icon/Icon";
 import { SPACE } from "@/theme/tokens";
 import { dropIndex } from "../lib/dropIndex";
-import { useDrag } from "../store/dragStore";
+import { changeDrag, draggedBy, useDrag } from "../store/dragStore";
 
 interface Props {
   index: number;
@@ -19,12 +19,16 @@ export function DragHandle({ index, measureRows, onDrop }: Props): ReactNode {
     .runOnJS(true)
     // Less than the list needs to start scrolling, so that the handle wins.
     .minDistance(2)
-    .onStart(() => useDrag.setState({ drag: { from: index, heights: measureRows(), distance: 0 } }))
-    .onUpdate(({ translationY }) =>
-      useDrag.setState(({ drag }) => ({ drag: drag && { ...drag, distance: translationY } })),
-    )
-    .onEnd(({ translationY }, completed) => {
-      if (completed) onDrop(dropIndex(measureRows(), index, translationY));
+    .onStart(({ absoluteY: fingerY, translationY }) => {
+      const startY = fingerY - translationY;
+      useDrag.setState({
+        drag: { from: index, heights: measureRows(), startY, fingerY, scrolled: 0 },
+      });
+    })
+    .onUpdate(({ absoluteY }) => changeDrag({ fingerY: absoluteY }))
+    .onEnd((_event, completed) => {
+      const { drag } = useDrag.getState();
+      if (completed && drag) onDrop(dropIndex(drag.heights, index, draggedBy(drag)));
     })
     .onFinalize(() => useDrag.setState({ drag: undefined }));
 

@@ -18,9 +18,13 @@ import {
   type SavedPlace,
   useSavedPlaces,
 } from "@/store/savedPlacesStore";
+import { useEdgeScroll } from "../hooks/useEdgeScroll";
 import { DragCell } from "./DragCell";
 import { LabelSheet } from "./LabelSheet";
 import { SavedPlaceCard } from "./SavedPlaceCard";
+
+/** Keeps every row drawn: a dragged one would be recycled once its own place had scrolled away. */
+const WHOLE_LIST_PX = 100_000;
 
 export function SavedPlacesView(): ReactNode {
   const { t } = useTranslation("savedPlaces");
@@ -30,6 +34,7 @@ export function SavedPlacesView(): ReactNode {
   const [renaming, setRenaming] = useState<Place>();
   // Latest first. Undo has no time limit: it lasts until the rider leaves the screen.
   const [deleted, setDeleted] = useState<SavedPlace[]>([]);
+  useEdgeScroll(list);
 
   function measureRows(): number[] {
     // The list counts the gap as part of every row but the last.
@@ -65,6 +70,7 @@ export function SavedPlacesView(): ReactNode {
           data: places,
           keyExtractor: ({ id }) => id,
           CellRendererComponent: DragCell,
+          drawDistance: WHOLE_LIST_PX,
           // It would scroll after the first row when that row is moved.
           maintainVisibleContentPosition: { disabled: true },
           renderItem: ({ item: saved }) => (
