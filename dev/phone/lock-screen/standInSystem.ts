@@ -55,6 +55,10 @@ export const standInActivities: TripActivityModule = {
   async remove() {
     useSystem.setState({ activities: [] });
   },
+  async pinAlert(id, at) {
+    const held = useSystem.getState().notifications.find((each) => each.notification.id === id);
+    if (held) post(held.notification, at);
+  },
 };
 
 function without(id: string | undefined): HeldBySystem["notifications"] {

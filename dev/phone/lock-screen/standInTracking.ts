@@ -1,4 +1,4 @@
-import { notificationAlert } from "@/services/set-off-alert/notificationAlert";
+import { androidAlert, iosAlert } from "@/services/set-off-alert/notificationAlert";
 import type { TrackingServices } from "@/services/trip-display/deviceTracking";
 import { liveActivityDisplay } from "@/services/trip-display/liveActivityDisplay";
 import { notificationDisplay } from "@/services/trip-display/notificationDisplay";
@@ -19,8 +19,8 @@ const DISPLAYS = {
   android: notificationDisplay(standInNotifications, allowInSettings),
 };
 const ALERTS = {
-  ios: notificationAlert(standInNotifications, "ios", allowInSettings),
-  android: notificationAlert(standInNotifications, "android", allowInSettings),
+  ios: iosAlert(standInNotifications, standInActivities, allowInSettings),
+  android: androidAlert(standInNotifications, allowInSettings),
 };
 
 const tapListeners = new Set<() => void>();

@@ -7,11 +7,12 @@ import { deviceLocator } from "@/services/location/deviceLocator";
 import { savePlace, useSavedPlaces } from "@/store/savedPlacesStore";
 import { resetSearch } from "@/store/searchStore";
 import { useSettings } from "@/store/settingsStore";
-import { passTime, renderApp } from "../test/renderApp";
+import { awayFromApp, passTime, renderApp } from "../test/renderApp";
 import { HOME, MARKET } from "../test/routeOptions";
 
 jest.mock("expo-location", () => ({
-  Accuracy: { High: 4 },
+  Accuracy: { Balanced: 3, High: 4 },
+  getCurrentPositionAsync: jest.fn(async () => ({ coords: {} })),
   hasServicesEnabledAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
@@ -50,7 +51,7 @@ it("finds a place, saves it by a long press and makes it the destination", async
   expect(button("Search")).toBeEnabled();
 });
 
-it("says so when the device loses its connection", async () => {
+it("says so when the device loses its connection, and looks again on return to the app", async () => {
   await renderApp({ url: "/place-search" });
   const [[report]] = jest.mocked(NetInfo.addEventListener).mock.calls.slice(-1);
 
@@ -58,6 +59,9 @@ it("says so when the device loses its connection", async () => {
   expect(screen.queryByText(/No connection/)).toBeNull();
   act(() => report({ isConnected: false } as NetInfoState));
   expect(screen.getByText("No connection – check your network")).toBeOnTheScreen();
+
+  await awayFromApp(() => expect(NetInfo.refresh).not.toHaveBeenCalled());
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it("lets a screen reader move, rename and delete saved places by named actions", async () => {
@@ -125,6 +129,13 @@ describe("the device's location", () => {
     expect(await deviceLocator.access()).toBe("unasked");
     expect(await deviceLocator.requestAccess()).toBe("denied");
     expect(location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it("is asked for no finer than iOS can give at once indoors", async () => {
+    await deviceLocator.position();
+    expect(location.getCurrentPositionAsync).toHaveBeenCalledWith({
+      accuracy: Location.Accuracy[Platform.OS === "ios" ? "Balanced" : "High"],
+    });
   });
 
   it("leads to the settings page that has its switch", async () => {

@@ -5,13 +5,20 @@ import type { TripActivityModule } from "@/services/trip-display/liveActivityDis
 export const systemSettings = allowed();
 
 export function allowed() {
-  return { liveActivities: true, authorizationStatus: 1, channelBlocked: false, exactAlarms: true };
+  return {
+    liveActivities: true,
+    authorizationStatus: 1,
+    channelBlocked: false,
+    exactAlarms: true,
+    timeZone: "Asia/Tokyo",
+  };
 }
 
 export const tripActivity = {
   isAllowed: () => systemSettings.liveActivities,
   show: jest.fn<TripActivityModule["show"]>(async () => "activity-1"),
   remove: jest.fn<TripActivityModule["remove"]>(async () => {}),
+  pinAlert: jest.fn<TripActivityModule["pinAlert"]>(async () => {}),
 } satisfies TripActivityModule;
 
 async function notificationSettings() {

@@ -2,6 +2,7 @@ import { jest } from "@jest/globals";
 import type { Instant } from "@sorosoro/contract";
 import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { AppState } from "react-native";
 import { createApiClient } from "@/api/client";
 import { AppProviders } from "@/AppProviders";
 import { deviceNetwork } from "@/services/network/deviceNetwork";
@@ -55,4 +56,13 @@ export async function renderApp({ url, now = at("8:00"), replies = {}, services 
 export async function passTime(ms: number) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Leaves the app, lets something happen that it is not told of, and comes back. */
+export async function awayFromApp(meanwhile: () => void) {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, each]) => each);
+  act(() => listeners.forEach((report) => report("background")));
+  meanwhile();
+  act(() => listeners.forEach((report) => report("active")));
+  await passTime(0);
 }

@@ -11,6 +11,10 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("expo-localization", () => ({
+  ...jest.requireActual<object>("expo-localization"),
+  getCalendars: () => [{ timeZone: require("./nativeModules").systemSettings.timeZone }],
+}));
 // FlashList's set-up gives rows a size, but its mock of the list itself is undefined.
 jest.dontMock("@shopify/flash-list");
 // expo-router forces this mock, which lacks exports that the app uses.

@@ -12,10 +12,15 @@ interface Scene {
   option?: RouteOption;
   rides?: RideStatus[];
   language?: Language;
+  isOnJapanTime?: boolean;
 }
 
 /** A trip that was tracked at 8:00 with the default margin, as it stands at a later time. */
-export function tripAt(now: Instant, { option = OPTION, rides = [], language = "en" }: Scene = {}) {
+export function tripAt(
+  now: Instant,
+  { option = OPTION, rides = [], language = "en", isOnJapanTime = true }: Scene = {},
+) {
   const trip = newTrip({ option, origin: CURRENT_LOCATION, destination: MARKET }, 80, at("8:00"));
-  return activeTripAt(refreshedTrip(trip, { serverTime: iso("8:00"), rides }), now, 3, language);
+  const refreshed = refreshedTrip(trip, { serverTime: iso("8:00"), rides });
+  return activeTripAt(refreshed, now, { marginMin: 3, language, isOnJapanTime });
 }

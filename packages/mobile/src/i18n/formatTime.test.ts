@@ -1,9 +1,7 @@
-import { afterEach, expect, it, vi } from "vitest";
-import { clockTime, dayAndTime, isDeviceOnJapanTime } from "./formatTime";
+import { expect, it } from "vitest";
+import { clockTime, dayAndTime } from "./formatTime";
 
 const LATE_THURSDAY = Date.parse("2026-12-03T23:50:00+09:00");
-
-afterEach(() => vi.restoreAllMocks());
 
 it("shows Japan's time whatever the offset, and never rounds a departure up", () => {
   expect(clockTime("2026-12-02T23:05:59Z")).toBe("8:05");
@@ -19,13 +17,4 @@ it.each([
   ["2026-12-07T06:32:00+09:00", "vi", "6:32 Thứ Hai, 7/12"],
 ] as const)("writes %s in %s as %s", (time, language, expected) => {
   expect(dayAndTime(time, LATE_THURSDAY, language)).toBe(expected);
-});
-
-it.each([
-  [-540, true],
-  [-420, false],
-  [540, false],
-])("a device whose offset reads %i is on Japan time: %s", (offset, expected) => {
-  vi.spyOn(Date.prototype, "getTimezoneOffset").mockReturnValue(offset);
-  expect(isDeviceOnJapanTime()).toBe(expected);
 });

@@ -1,10 +1,4 @@
-import {
-  type Instant,
-  JAPAN_OFFSET_MIN,
-  japanClock,
-  japanDay,
-  type Language,
-} from "@sorosoro/contract";
+import { type Instant, japanClock, japanDay, type Language } from "@sorosoro/contract";
 import { i18n } from "./i18n";
 
 const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"] as const;
@@ -45,8 +39,4 @@ export function dayAndTime(time: Time, now: Instant, language: Language): string
   const day = otherDay(time, now, language);
   const t = i18n.getFixedT(language);
   return day ? t("time.onDay", { day, time: clockTime(time) }) : clockTime(time);
-}
-
-export function isDeviceOnJapanTime(): boolean {
-  return -new Date().getTimezoneOffset() === JAPAN_OFFSET_MIN;
 }

@@ -42,9 +42,18 @@ it.each<[string, Partial<Locator>]>([
   ["off", { requestAccess: async () => "off" }],
   ["noFix", { position: () => Promise.reject(new Error("no satellites")) }],
   ["noFix", { position: () => new Promise(() => {}) }],
-])("names the problem within 10 s: %s", async (problem, differences) => {
+])("names the problem within 12 s: %s", async (problem, differences) => {
   vi.useFakeTimers();
   const outcome = locate(CURRENT_LOCATION, phone(differences)).catch((error) => error);
-  await vi.advanceTimersByTimeAsync(10_000);
+  await vi.advanceTimersByTimeAsync(12_000);
   expect(await outcome).toMatchObject({ problem });
+});
+
+it("waits for the vague fix that iOS gives just after 10 s", async () => {
+  vi.useFakeTimers();
+  const position: Locator["position"] = () =>
+    new Promise((resolve) => setTimeout(resolve, 10_100, { ...point, accuracyM: 165 }));
+  const outcome = locate(CURRENT_LOCATION, phone({ position }));
+  await vi.advanceTimersByTimeAsync(10_100);
+  expect(await outcome).toEqual({ point, approximate: true });
 });

@@ -2,7 +2,8 @@ import type { Point } from "@sorosoro/contract";
 import type { Locator, Position } from "@/services/location/locator";
 import { type Endpoint, isCurrentLocation } from "./endpoint";
 
-const FIX_TIMEOUT_MS = 10_000;
+/** Longer than the 10 s after which iOS settles for the best fix that it has. */
+const FIX_TIMEOUT_MS = 12_000;
 /** A fix this vague can put the walk out by more than a minute. */
 const APPROXIMATE_M = 100;
 

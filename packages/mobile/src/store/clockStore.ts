@@ -31,7 +31,8 @@ export function correctClock(serverTime: Instant, sent: Instant, received: Insta
   const least = serverTime - received;
   const most = serverTime + STAMP_PRECISION_MS - sent;
   const held = clockStore.getState().offsetMs;
-  const offsetMs =
-    [held, 0].find((offset) => offset >= least && offset <= most) ?? Math.round((least + most) / 2);
+  // A long wait is mostly the app asleep with the reply ready, and a clock that runs ahead misses no bus.
+  const estimate = Math.max(Math.round((least + most) / 2), most - STAMP_PRECISION_MS);
+  const offsetMs = [held, 0].find((offset) => offset >= least && offset <= most) ?? estimate;
   if (offsetMs !== held) clockStore.setState({ offsetMs });
 }

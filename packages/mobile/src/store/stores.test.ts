@@ -80,6 +80,11 @@ describe("the clock", () => {
     expect(offset()).toBe(0);
   });
 
+  it("is not left behind by a reply that waited ten minutes for a suspended app", () => {
+    correctClock(1_300_000, 100_000, 700_000);
+    expect(offset()).toBe(1_200_000);
+  });
+
   it("follows the server steadily while the phone is five minutes slow, and no longer", async () => {
     correctClock(400_000, 100_400, 100_600);
     await restart();

@@ -2,6 +2,10 @@ import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
 import type { LocationAccess, Locator } from "./locator";
 
+// Asked for 10 m, iOS holds back its answer for 10 s wherever it can't reach that, as indoors. Asked
+// for 100 m, it gives the first fix that is that good. Android would then leave the satellites out.
+const ACCURACY = Platform.OS === "ios" ? Location.Accuracy.Balanced : Location.Accuracy.High;
+
 function precisionOf({
   ios,
   android,
@@ -28,7 +32,7 @@ export const deviceLocator: Locator = {
   },
 
   async position() {
-    const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const { coords } = await Location.getCurrentPositionAsync({ accuracy: ACCURACY });
     return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
   },
 

@@ -3,6 +3,8 @@ import type { Instant } from "@sorosoro/contract";
 export interface AlertMessage {
   /** On the phone's clock. */
   at: Instant;
+  /** When Android takes it away again. iOS has no way to. */
+  removeAt: Instant;
   title: string;
   body: string;
   /** What Android's settings call this kind of notification. */

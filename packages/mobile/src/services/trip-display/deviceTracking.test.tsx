@@ -29,7 +29,13 @@ const CARD: TripCard = {
   removeAt: at("8:18"),
   channelName: "Tracked trip",
 };
-const ALERT = { at: at("8:09"), title: "Set off at 8:09", body: "A&B", channelName: "Alert" };
+const ALERT = {
+  at: at("8:09"),
+  removeAt: at("8:18"),
+  title: "Set off at 8:09",
+  body: "A&B",
+  channelName: "Alert",
+};
 
 const isIos = Platform.OS === "ios";
 
@@ -169,7 +175,10 @@ describe("the set-off alert", () => {
 
     const platformPart = isIos
       ? { body: "A&B", ios: { sound: "default", interruptionLevel: "timeSensitive" } }
-      : { body: "A&amp;B", android: { channelId: "set-off", ongoing: false } };
+      : {
+          body: "A&amp;B",
+          android: { channelId: "set-off", ongoing: false, timeoutAfter: 9 * 60_000 },
+        };
     expect(notifyKit.createTriggerNotification.mock.calls.flat()).toMatchObject([
       { id: "set-off", title: "Set off at 8:09", ...platformPart },
       {
@@ -207,7 +216,15 @@ describe("the set-off alert", () => {
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  if (!isIos) {
+  if (isIos) {
+    test("is pinned to its instant once it is set, so that a change of zone can't move it", async () => {
+      await deviceTracking().setOffAlert.schedule(ALERT);
+      expect(tripActivity.pinAlert.mock.calls).toEqual([["set-off", at("8:09")]]);
+      expect(tripActivity.pinAlert.mock.invocationCallOrder[0]).toBeGreaterThan(
+        notifyKit.createTriggerNotification.mock.invocationCallOrder[0],
+      );
+    });
+  } else {
     test("is set without exact alarms too, but may be late", async () => {
       const { setOffAlert } = deviceTracking();
       systemSettings.exactAlarms = false;

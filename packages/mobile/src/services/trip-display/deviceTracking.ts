@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import notifee from "react-native-notify-kit";
 import { watchNotificationTaps } from "@/services/notifications/notificationTaps";
 import type { Services } from "@/services/services";
-import { notificationAlert } from "@/services/set-off-alert/notificationAlert";
+import { androidAlert, iosAlert } from "@/services/set-off-alert/notificationAlert";
 import { liveActivityDisplay, type TripActivityModule } from "./liveActivityDisplay";
 import { notificationDisplay } from "./notificationDisplay";
 
@@ -12,16 +12,18 @@ export type TrackingServices = Pick<Services, "tripDisplay" | "setOffAlert" | "o
 
 /** The real Lock Screen, alert and taps of the phone that the app is running on. */
 export function deviceTracking(): TrackingServices {
-  const isIos = Platform.OS === "ios";
+  const onNotificationTap = watchNotificationTaps();
+  if (Platform.OS === "android") {
+    return {
+      tripDisplay: notificationDisplay(notifee, openSettings),
+      setOffAlert: androidAlert(notifee, openSettings),
+      onNotificationTap,
+    };
+  }
+  const activity = requireNativeModule<TripActivityModule>("TripActivity");
   return {
-    tripDisplay: isIos
-      ? liveActivityDisplay(
-          requireNativeModule<TripActivityModule>("TripActivity"),
-          createURL("trip"),
-          openSettings,
-        )
-      : notificationDisplay(notifee, openSettings),
-    setOffAlert: notificationAlert(notifee, isIos ? "ios" : "android", openSettings),
-    onNotificationTap: watchNotificationTaps(),
+    tripDisplay: liveActivityDisplay(activity, createURL("trip"), openSettings),
+    setOffAlert: iosAlert(notifee, activity, openSettings),
+    onNotificationTap,
   };
 }

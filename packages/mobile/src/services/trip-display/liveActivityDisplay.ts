@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@sorosoro/contract";
+import { type Instant, MINUTE_MS } from "@sorosoro/contract";
 import type { DisplayResult, TripCard, TripDisplay } from "./tripDisplay";
 
 /** modules/trip-activity/ios/TripActivityModule.swift */
@@ -7,6 +7,8 @@ export interface TripActivityModule {
   /** Starts an activity in place of any other, and ends it with dismissal at `removeAt`. */
   show(cardJson: string, link: string): Promise<string>;
   remove(): Promise<void>;
+  /** Makes a waiting notification come at an instant, whatever zone the phone is in by then. */
+  pinAlert(id: string, at: Instant): Promise<void>;
 }
 
 /** iOS removes an ended activity after this long, whatever dismissal time it was given. */

@@ -8,6 +8,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { TripKeeper } from "@/features/trip/components/TripKeeper";
 import { useTheme } from "@/theme/ThemeProvider";
 import { useStartUp } from "../hooks/useStartUp";
+import { useSteadyClock } from "../hooks/useSteadyClock";
 import { FailedSaveNote } from "./FailedSaveNote";
 
 void SplashScreen.preventAutoHideAsync();
@@ -16,6 +17,7 @@ export function RootView(): ReactNode {
   const { colors, scheme } = useTheme();
   const reducedMotion = useReducedMotion();
   const ready = useStartUp();
+  useSteadyClock();
 
   useEffect(() => void SystemUI.setBackgroundColorAsync(colors.ground), [colors]);
   useEffect(() => {

@@ -13,7 +13,7 @@ interface LiveOption {
 
 /** An option at its latest times: a rider may wait on its screen for longer than live times last. */
 export function useLiveOption(found: RouteOption): LiveOption {
-  const reply = useTripStatus(found);
+  const reply = useTripStatus(found).data;
   const [seen, setSeen] = useState<TripStatusReply>();
   const [statuses, setStatuses] = useState<RideStatus[]>([]);
   if (reply && reply !== seen) {

@@ -14,6 +14,7 @@ export function TripBanner(): ReactNode {
 
 function Banner({ tracked }: { tracked: TrackedTrip }): ReactNode {
   const trip = useActiveTrip(tracked);
+  if (trip.isOver) return null;
   return (
     <>
       <HeadlineCard trip={trip} onOpen={() => router.navigate("/trip")} />

@@ -3,9 +3,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Linking, Platform } from "react-native";
 import { notifyKit, systemSettings, tripActivity } from "../../../../test/nativeModules";
-import { passTime, renderApp } from "../../../../test/renderApp";
-import { at, byBus, HOME, MARKET } from "../../../../test/routeOptions";
-import { OPTION } from "../../../../test/trips";
+import { awayFromApp, passTime, renderApp } from "../../../../test/renderApp";
+import { running } from "../../../../test/rideStatuses";
+import { at, byBus, HOME, iso, MARKET } from "../../../../test/routeOptions";
+import { OPTION, TRAIN } from "../../../../test/trips";
 import { newTrip } from "../lib/trackedTrip";
 import { endTrip, trackTrip } from "../store/tripStore";
 
@@ -41,6 +42,31 @@ test("a link to a trip that is over leads home, and the trip is deleted", async 
   expect(app.getPathname()).toBe("/");
   expect(show).not.toHaveBeenCalled();
   expect(await AsyncStorage.getItem("sorosoro.trip")).toContain('"trip":null');
+});
+
+test("a trip whose train fell behind while the app slept outlives its planned arrival", async () => {
+  const status = { serverTime: iso("8:45"), rides: [running(TRAIN, 10)] };
+  await renderApp({ now: at("8:45"), replies: { "/trip-status": status } });
+  expect(screen.getByText("Get off at Tsukijishijo")).toBeTruthy();
+});
+
+test("a trip outlives a phone's clock that was put forward", async () => {
+  const status = { serverTime: iso("8:00:30"), rides: [] };
+  await renderApp({ now: at("10:00"), replies: { "/trip-status": status } });
+  expect(screen.getByText("Set off in 8 min")).toBeTruthy();
+});
+
+test("offline, a clock put back and a new zone change the Lock Screen and not the countdown", async () => {
+  await renderApp({ now: at("8:00:30") });
+  await awayFromApp(() => {
+    jest.setSystemTime(at("7:50:30"));
+    systemSettings.timeZone = "Asia/Ho_Chi_Minh";
+  });
+  expect(screen.getByText("Set off in 8 min")).toBeTruthy();
+  expect(notifyKit.createTriggerNotification.mock.lastCall).toMatchObject([
+    { title: "Set off at 8:09 JST" },
+    { timestamp: at("7:59") },
+  ]);
 });
 
 test("a trip stopped while the system is still showing it leaves nothing behind", async () => {

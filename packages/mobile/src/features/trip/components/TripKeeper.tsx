@@ -7,9 +7,9 @@ import { useActiveTrip } from "../hooks/useActiveTrip";
 import { useLockScreen } from "../hooks/useLockScreen";
 import { disruptionWords } from "../lib/disruptionWords";
 import { lockScreenPlan } from "../lib/lockScreenPlan";
-import { refreshedTrip, type TrackedTrip } from "../lib/trackedTrip";
+import type { TrackedTrip } from "../lib/trackedTrip";
 import { tripHeadline, tripPhase } from "../lib/tripHeadline";
-import { changeTrip, endTrip, useTracking } from "../store/tripStore";
+import { endTripIfOver, refreshTrip, useTracking } from "../store/tripStore";
 
 /** Draws nothing. Under every screen, it keeps the trip, the Lock Screen and the alert in step. */
 export function TripKeeper(): ReactNode {
@@ -24,14 +24,19 @@ function Tracking({ tracked, isAlertOn }: { tracked: TrackedTrip; isAlertOn: boo
   const { id, isOver, disruption, language } = trip;
   useLockScreen(lockScreenPlan(trip, isAlertOn));
 
-  const reply = useTripStatus(trip.option);
+  const { data: reply, refetch } = useTripStatus(trip.option);
   useEffect(() => {
-    if (reply) changeTrip(id, (stored) => refreshedTrip(stored, reply));
+    if (reply) refreshTrip(id, reply);
   }, [id, reply]);
 
   useEffect(() => {
-    if (isOver) endTrip();
-  }, [isOver]);
+    if (!isOver) return;
+    // The bus may have fallen behind while the app slept, or the phone's clock been put forward.
+    void refetch({ cancelRefetch: false }).then(({ data: lastReply }) => {
+      if (lastReply) refreshTrip(id, lastReply);
+      endTripIfOver();
+    });
+  }, [id, isOver, refetch]);
 
   const phase = tripPhase(trip);
   const isTimeToGo = phase === "setOff" || phase === "leaveNow";

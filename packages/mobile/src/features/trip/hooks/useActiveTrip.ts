@@ -1,3 +1,4 @@
+import { useIsOnJapanTime } from "@/hooks/useIsOnJapanTime";
 import { useNow } from "@/hooks/useNow";
 import { useLanguage } from "@/i18n/i18n";
 import { useSettings } from "@/store/settingsStore";
@@ -6,6 +7,9 @@ import type { TrackedTrip } from "../lib/trackedTrip";
 
 /** Redraws its caller every second, so call it from small parts. */
 export function useActiveTrip(trip: TrackedTrip): ActiveTrip {
-  const marginMin = useSettings((settings) => settings.marginMin);
-  return activeTripAt(trip, useNow(1000), marginMin, useLanguage());
+  return activeTripAt(trip, useNow(1000), {
+    marginMin: useSettings((settings) => settings.marginMin),
+    language: useLanguage(),
+    isOnJapanTime: useIsOnJapanTime(),
+  });
 }

@@ -9,7 +9,14 @@ import {
 import { expectedDeparture, firstRide } from "@/features/results/lib/rides";
 import { type Disruption, disruptionOf } from "./disruption";
 import { rideNames } from "./rideNames";
-import type { TrackedTrip } from "./trackedTrip";
+import { isTripOver, type TrackedTrip } from "./trackedTrip";
+
+/** The rider's settings and their phone's, which may change while a trip is tracked. */
+interface Rider {
+  marginMin: number;
+  language: Language;
+  isOnJapanTime: boolean;
+}
 
 /** A tracked trip as it stands at one moment. None of this is stored, so none of it can go stale. */
 export interface ActiveTrip extends TrackedTrip {
@@ -22,6 +29,7 @@ export interface ActiveTrip extends TrackedTrip {
 
   now: Instant;
   language: Language;
+  isOnJapanTime: boolean;
   bus: Leg;
   setOff: Instant;
   /** `busDepart`, or later for a bus that is running late. */
@@ -35,8 +43,7 @@ export interface ActiveTrip extends TrackedTrip {
 export function activeTripAt(
   trip: TrackedTrip,
   now: Instant,
-  marginMin: number,
-  language: Language,
+  { marginMin, language, isOnJapanTime }: Rider,
 ): ActiveTrip {
   const { option } = trip;
   const bus = firstRide(option);
@@ -55,11 +62,12 @@ export function activeTripAt(
     state,
     now,
     language,
+    isOnJapanTime,
     bus,
     setOff: setOffTime(leaveBy, marginMin),
     departs,
     disruption,
     isBusLost: disruption?.ride === bus && disruption.kind !== "unknown",
-    isOver: state === "ended" && now >= Date.parse(option.arrive),
+    isOver: isTripOver(trip, now),
   };
 }

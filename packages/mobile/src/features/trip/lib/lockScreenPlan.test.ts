@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { beforeEach, expect, test, vi } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { clockStore } from "@/store/clockStore";
 import { lost, running } from "../../../../test/rideStatuses";
 import { at, byBusAndTrain, POLES } from "../../../../test/routeOptions";
@@ -10,10 +10,7 @@ function planAt(time: string, scene?: Parameters<typeof tripAt>[1]) {
   return lockScreenPlan(tripAt(at(time), scene), true);
 }
 
-beforeEach(() => {
-  vi.stubEnv("TZ", "Asia/Tokyo");
-  clockStore.setState({ offsetMs: 0 });
-});
+beforeEach(() => clockStore.setState({ offsetMs: 0 }));
 
 test("holds the line, stop, three times and stages, and an alert in words that can't go stale", () => {
   const summary =
@@ -40,6 +37,7 @@ test("holds the line, stop, three times and stages, and an alert in words that c
     },
     alert: {
       at: at("8:09"),
+      removeAt: at("8:18"),
       title: "Set off at 8:09",
       body: "Leave by 8:12 at the latest. 都01 is scheduled to leave Aoyama Gakuin at 8:17.",
       channelName: "Set-off alert",
@@ -66,8 +64,7 @@ test("on a phone that is five minutes slow, moves the timers and not the words",
 });
 
 test("keeps to Japan time in another zone, and says so", () => {
-  vi.stubEnv("TZ", "Asia/Ho_Chi_Minh");
-  expect(planAt("8:00").card?.countdown).toMatchObject({
+  expect(planAt("8:00", { isOnJapanTime: false }).card?.countdown).toMatchObject({
     setOff: "Set off 8:09 JST",
     departs: { clock: "8:17", at: at("8:17") },
   });

@@ -1,6 +1,6 @@
 import { DEPARTED_DISPLAY_MS, type Instant, japanDay } from "@sorosoro/contract";
 import { joinWords } from "@/features/results/lib/legWords";
-import { calendarDate, clockTime, isDeviceOnJapanTime } from "@/i18n/formatTime";
+import { calendarDate, clockTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
 import type { AlertMessage } from "@/services/set-off-alert/setOffAlert";
 import type { CardCountdown, TripCard } from "@/services/trip-display/tripDisplay";
@@ -21,10 +21,8 @@ export interface LockScreenPlan {
 export function lockScreenPlan(trip: ActiveTrip, isAlertOn: boolean): LockScreenPlan {
   if (trip.state === "ended") return {};
   const isCatchable = trip.state !== "departed" && !trip.isBusLost;
-  return {
-    card: tripCard(trip, isCatchable),
-    alert: isAlertOn && isCatchable ? alertMessage(trip) : undefined,
-  };
+  const card = tripCard(trip, isCatchable);
+  return { card, alert: isAlertOn && isCatchable ? alertMessage(trip, card.removeAt) : undefined };
 }
 
 function tripCard(trip: ActiveTrip, isCatchable: boolean): TripCard {
@@ -67,10 +65,11 @@ function cardCountdown(trip: ActiveTrip): CardCountdown {
   };
 }
 
-function alertMessage(trip: ActiveTrip): AlertMessage {
+function alertMessage(trip: ActiveTrip, removeAt: Instant): AlertMessage {
   const t = i18n.getFixedT(trip.language, "trip");
   return {
     at: deviceTime(trip.setOff),
+    removeAt,
     title: t("setOffAt", { time: zonedTime(trip, trip.setOff) }),
     body: paragraph(trip, "text", t("alert.body", { time: clockTime(trip.leaveBy) })),
     channelName: t("alert.setting"),
@@ -103,9 +102,7 @@ function setOffTime(trip: ActiveTrip): string {
 }
 
 /** The Lock Screen's own clock is just above, and may be in another zone. */
-function zonedTime({ language }: ActiveTrip, instant: Instant): string {
+function zonedTime({ language, isOnJapanTime }: ActiveTrip, instant: Instant): string {
   const time = clockTime(instant);
-  return isDeviceOnJapanTime()
-    ? time
-    : i18n.getFixedT(language, "trip")("card.japanTime", { time });
+  return isOnJapanTime ? time : i18n.getFixedT(language, "trip")("card.japanTime", { time });
 }

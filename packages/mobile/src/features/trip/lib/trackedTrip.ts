@@ -1,4 +1,5 @@
 import {
+  DEPARTED_DISPLAY_MS,
   type Instant,
   type Leg,
   placeSchema,
@@ -9,6 +10,7 @@ import {
   type TripStatusReply,
 } from "@sorosoro/contract";
 import { z } from "zod";
+import { expectedDeparture } from "@/features/results/lib/rides";
 import type { Search } from "@/features/results/lib/search";
 import { CURRENT_LOCATION, endpointSchema, isCurrentLocation } from "@/lib/endpoint";
 import { applyTripStatus } from "./applyTripStatus";
@@ -74,4 +76,8 @@ export function refreshedTrip(trip: TrackedTrip, reply: TripStatusReply): Tracke
   const statuses = latestStatuses(trip.statuses, reply.rides);
   const option = applyTripStatus(trip.option, statuses);
   return { ...trip, option, statuses, checkedAt: Date.parse(reply.serverTime) };
+}
+
+export function isTripOver({ option }: TrackedTrip, now: Instant): boolean {
+  return now >= Date.parse(option.arrive) && now >= expectedDeparture(option) + DEPARTED_DISPLAY_MS;
 }

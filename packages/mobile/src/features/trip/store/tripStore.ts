@@ -1,10 +1,13 @@
+import type { TripStatusReply } from "@sorosoro/contract";
 import { z } from "zod";
 import { storedState } from "@/storage/storedState";
 import { now } from "@/store/clockStore";
 import { useSettings } from "@/store/settingsStore";
 import {
   type ChosenOption,
+  isTripOver,
   newTrip,
+  refreshedTrip,
   type TrackedTrip,
   trackedTripSchema,
 } from "../lib/trackedTrip";
@@ -28,6 +31,15 @@ export function trackTrip(chosen: ChosenOption): void {
 
 export function endTrip(): void {
   useTracking.setState({ trip: null });
+}
+
+export function endTripIfOver(): void {
+  const { trip } = useTracking.getState();
+  if (trip && isTripOver(trip, now())) endTrip();
+}
+
+export function refreshTrip(id: string, reply: TripStatusReply): void {
+  changeTrip(id, (trip) => refreshedTrip(trip, reply));
 }
 
 /** Does nothing if that trip has since been ended or replaced. */
