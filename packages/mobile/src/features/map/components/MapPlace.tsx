@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { TwoScripts } from "@/components/journey/TwoScripts";
 import { Text } from "@/components/ui/text/Text";
 import { Touchable } from "@/components/ui/touchable/Touchable";
-import { TwoScripts } from "@/features/results/components/TwoScripts";
-import { joinWords } from "@/features/results/lib/legWords";
 import { useLanguage } from "@/i18n/i18n";
+import { joinWords } from "@/lib/journey/legWords";
 import type { ShownName } from "@/lib/shownName";
 import { MapMarkIcon } from "@/services/map/MapMarkShape";
 import type { MapMark } from "@/services/map/mapScene";

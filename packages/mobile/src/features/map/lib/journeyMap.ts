@@ -1,8 +1,8 @@
 import { decode } from "@googlemaps/polyline-codec";
 import type { Leg, Names, Point, RideDetail, RouteOption, Stop } from "@sorosoro/contract";
-import { legNames } from "@/features/results/lib/legNames";
-import { ridesOf } from "@/features/results/lib/rides";
-import type { Answer } from "@/features/results/lib/search";
+import { legNames } from "@/lib/journey/legNames";
+import { ridesOf } from "@/lib/journey/rides";
+import type { Answer } from "@/lib/journey/search";
 import type { MapMark, MapWay } from "@/services/map/mapScene";
 
 /** Something that the rider can have the map show. */

@@ -7,13 +7,13 @@ import { useTranslation } from "react-i18next";
 import { isOffline } from "@/api/client";
 import { JapanTimeNote } from "@/components/time/JapanTimeNote";
 import { Note } from "@/components/ui/note/Note";
+import { useDoorName } from "@/hooks/useDoorName";
 import { useEndpointName } from "@/hooks/useEndpointName";
 import { clockTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
+import { wholeWalkWords } from "@/lib/journey/legWords";
+import type { Answer, Search } from "@/lib/journey/search";
 import { LocationError } from "@/lib/locate";
-import { useDoorName } from "../hooks/useDoorName";
-import { wholeWalkWords } from "../lib/legWords";
-import type { Answer, Search } from "../lib/search";
 
 interface Props {
   search: Search;

@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button/Button";
 import { Notice } from "@/components/ui/notice/Notice";
 import { SwitchRow } from "@/components/ui/switch-row/SwitchRow";
-import { LEAVE_NOW, leaveAt, type SearchTime } from "@/features/search-time/lib/searchTime";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLanguage } from "@/i18n/i18n";
+import { minuteWords } from "@/lib/journey/legWords";
+import { areAllMissed, type OptionGroups } from "@/lib/journey/optionGroups";
+import { LEAVE_NOW, leaveAt, type SearchTime } from "@/lib/journey/searchTime";
 import { changeSettings, useSettings } from "@/store/settingsStore";
-import { minuteWords } from "../lib/legWords";
-import { areAllMissed, type OptionGroups } from "../lib/optionGroups";
 
 interface Props {
   groups: OptionGroups;

@@ -9,20 +9,20 @@ import RouteOff from "lucide-react-native/icons/route-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
+import { LinkButton } from "@/components/journey/LinkButton";
 import { Button } from "@/components/ui/button/Button";
 import { Emphasis } from "@/components/ui/emphasis/Emphasis";
 import { Notice } from "@/components/ui/notice/Notice";
 import { Text } from "@/components/ui/text/Text";
-import { leaveAt, type SearchTime } from "@/features/search-time/lib/searchTime";
 import { clockTime, dayAndTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
+import { wholeWalkWords } from "@/lib/journey/legWords";
+import type { Answer, Search } from "@/lib/journey/search";
+import { leaveAt, type SearchTime } from "@/lib/journey/searchTime";
 import { openInMapApp } from "@/services/handoff/openInMapApp";
 import { useSettings } from "@/store/settingsStore";
 import { useTheme } from "@/theme/ThemeProvider";
 import { emptyReason, nearestBusWords } from "../lib/emptyReason";
-import { wholeWalkWords } from "../lib/legWords";
-import type { Answer, Search } from "../lib/search";
-import { LinkButton } from "./LinkButton";
 import { StationChoices } from "./StationChoices";
 
 const ICONS: Record<EmptyReason, LucideIcon> = {

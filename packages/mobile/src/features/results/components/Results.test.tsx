@@ -6,16 +6,16 @@ import type React from "react";
 import { AccessibilityInfo, Linking, NativeModules, Platform, RefreshControl } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
 import { timelineSteps } from "@/features/route-detail/lib/timelineSteps";
-import { useTimetableRide } from "@/features/stop-timetable/store/timetableRideStore";
 import { CURRENT_LOCATION } from "@/lib/endpoint";
 import { handoffLinks } from "@/services/handoff/handoffLinks";
 import { GoogleMap } from "@/services/map/GoogleMap";
 import type { Services } from "@/services/services";
+import { useJourney } from "@/store/journeyStore";
 import { useSearch } from "@/store/searchStore";
 import { changeSettings } from "@/store/settingsStore";
+import { useTimetableRide } from "@/store/timetableRideStore";
 import { passTime, renderApp } from "../../../../test/renderApp";
 import { at, byBus, byBusAndTrain, HOME, iso, MARKET, POLES } from "../../../../test/routeOptions";
-import { useJourney } from "../store/journeyStore";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
 jest.mock("react-native-maps", () => {

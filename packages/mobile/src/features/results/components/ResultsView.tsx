@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { GoHome } from "@/components/navigation/GoHome";
-import { LEAVE_NOW } from "@/features/search-time/lib/searchTime";
+import { LEAVE_NOW } from "@/lib/journey/searchTime";
 import { useSearch } from "@/store/searchStore";
 import { Results } from "./Results";
 

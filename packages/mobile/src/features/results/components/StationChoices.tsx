@@ -8,10 +8,10 @@ import { ListRow } from "@/components/ui/list-row/ListRow";
 import { Section } from "@/components/ui/section/Section";
 import { Text } from "@/components/ui/text/Text";
 import { useLanguage } from "@/i18n/i18n";
+import { joinWords, stationWords } from "@/lib/journey/legWords";
+import type { Search } from "@/lib/journey/search";
 import { shownName } from "@/lib/shownName";
-import { joinWords, stationWords } from "../lib/legWords";
-import type { Search } from "../lib/search";
-import { showBusesToStation } from "../store/journeyStore";
+import { showBusesToStation } from "@/store/journeyStore";
 
 interface Props {
   stations: readonly Place[];

@@ -1,6 +1,6 @@
 import type { RoutesReply } from "@sorosoro/contract";
 import { expect, test } from "vitest";
-import { LAST_BUS, LEAVE_NOW, type SearchTime } from "@/features/search-time/lib/searchTime";
+import { LAST_BUS, LEAVE_NOW, type SearchTime } from "@/lib/journey/searchTime";
 import { at, byBus } from "../../../../test/routeOptions";
 import { emptyReason, nearestBusWords } from "./emptyReason";
 

@@ -9,12 +9,12 @@ import {
   startOfDay,
   WINDOW_MIN,
 } from "@sorosoro/contract";
-import type { SearchTime } from "@/features/search-time/lib/searchTime";
 import { dayAndTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
+import { metreWords, rideWords } from "@/lib/journey/legWords";
+import { firstRide } from "@/lib/journey/rides";
+import type { SearchTime } from "@/lib/journey/searchTime";
 import { shownName } from "@/lib/shownName";
-import { metreWords, rideWords } from "./legWords";
-import { firstRide } from "./rides";
 
 /** Why a search found nothing. Undefined when the server doesn't say: no reason is made up. */
 export function emptyReason(

@@ -1,8 +1,8 @@
 import type { Language, RouteOption } from "@sorosoro/contract";
 import { i18n } from "@/i18n/i18n";
+import { minuteWords, rideWords } from "@/lib/journey/legWords";
+import { changeWaits, firstRide, minutesLate, ridesOf } from "@/lib/journey/rides";
 import type { Tone } from "@/theme/tokens";
-import { minuteWords, rideWords } from "./legWords";
-import { changeWaits, firstRide, minutesLate, ridesOf } from "./rides";
 
 /** A wait at a change that a rider would want to know of before choosing. */
 const LONG_WAIT_MIN = 15;

@@ -1,10 +1,10 @@
 import { type Instant, type Language, setOffTime } from "@sorosoro/contract";
 import { dayAndTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
-import { joinWords, minuteWords, rideWords } from "./legWords";
-import type { JudgedOption } from "./optionGroups";
+import { joinWords, minuteWords, rideWords } from "@/lib/journey/legWords";
+import type { JudgedOption } from "@/lib/journey/optionGroups";
+import { firstRide, isWalkEstimated, ridesOf } from "@/lib/journey/rides";
 import { optionTags } from "./optionTags";
-import { firstRide, isWalkEstimated, ridesOf } from "./rides";
 
 /** A row for the screen reader. The times come first, so that a listener can skip to the next row. */
 export function spokenOption(

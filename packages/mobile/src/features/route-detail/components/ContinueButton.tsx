@@ -1,9 +1,9 @@
 import type { Place, Point } from "@sorosoro/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { LinkButton } from "@/features/results/components/LinkButton";
-import { stationWords } from "@/features/results/lib/legWords";
+import { LinkButton } from "@/components/journey/LinkButton";
 import { useLanguage } from "@/i18n/i18n";
+import { stationWords } from "@/lib/journey/legWords";
 import { openInMapApp } from "@/services/handoff/openInMapApp";
 
 interface Props {

@@ -6,16 +6,11 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/card/Card";
 import { Emphasis } from "@/components/ui/emphasis/Emphasis";
 import { Text } from "@/components/ui/text/Text";
-import { minuteWords } from "@/features/results/lib/legWords";
-import {
-  expectedDeparture,
-  firstRide,
-  isWalkEstimated,
-  minutesLate,
-} from "@/features/results/lib/rides";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { clockTime, dayAndTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
+import { minuteWords } from "@/lib/journey/legWords";
+import { expectedDeparture, firstRide, isWalkEstimated, minutesLate } from "@/lib/journey/rides";
 import { useSettings } from "@/store/settingsStore";
 import { SPACE, type Tone, TONES } from "@/theme/tokens";
 import { Countdown } from "./Countdown";

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Spoken } from "@/components/ui/spoken/Spoken";
 import { Text } from "@/components/ui/text/Text";
-import { legNames } from "@/features/results/lib/legNames";
 import { useLanguage } from "@/i18n/i18n";
+import { legNames } from "@/lib/journey/legNames";
 import { themedStyles } from "@/theme/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 

@@ -2,17 +2,17 @@ import type { Instant } from "@sorosoro/contract";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useRouteSearch } from "@/api/useRouteSearch";
+import { LinkButton } from "@/components/journey/LinkButton";
+import { Unanswered } from "@/components/journey/Unanswered";
 import { Notice } from "@/components/ui/notice/Notice";
 import { Section } from "@/components/ui/section/Section";
-import { useRouteSearch } from "@/features/results/api/useRouteSearch";
-import { LinkButton } from "@/features/results/components/LinkButton";
 import { OptionRow } from "@/features/results/components/OptionRow";
-import { Unanswered } from "@/features/results/components/Unanswered";
-import { groupOptions } from "@/features/results/lib/optionGroups";
-import type { Search } from "@/features/results/lib/search";
-import { useJourney } from "@/features/results/store/journeyStore";
-import { LEAVE_NOW } from "@/features/search-time/lib/searchTime";
+import { groupOptions } from "@/lib/journey/optionGroups";
+import type { Search } from "@/lib/journey/search";
+import { LEAVE_NOW } from "@/lib/journey/searchTime";
 import { openInMapApp } from "@/services/handoff/openInMapApp";
+import { useJourney } from "@/store/journeyStore";
 import { useSettings } from "@/store/settingsStore";
 
 interface Props {

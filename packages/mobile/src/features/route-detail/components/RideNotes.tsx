@@ -11,12 +11,12 @@ import SkipForward from "lucide-react-native/icons/skip-forward";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { IconLine } from "@/components/journey/IconLine";
+import { TwoScripts } from "@/components/journey/TwoScripts";
 import { Text } from "@/components/ui/text/Text";
-import { IconLine } from "@/features/results/components/IconLine";
-import { TwoScripts } from "@/features/results/components/TwoScripts";
-import { minutesLate } from "@/features/results/lib/rides";
 import { clockTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
+import { minutesLate } from "@/lib/journey/rides";
 import { shownName } from "@/lib/shownName";
 
 interface Props {

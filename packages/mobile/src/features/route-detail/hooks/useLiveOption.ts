@@ -1,8 +1,8 @@
 import type { Instant, RideStatus, RouteOption, TripStatusReply } from "@sorosoro/contract";
 import { useState } from "react";
-import { useTripStatus } from "@/features/trip/api/useTripStatus";
-import { applyTripStatus } from "@/features/trip/lib/applyTripStatus";
-import { latestStatuses } from "@/features/trip/lib/disruption";
+import { useTripStatus } from "@/api/useTripStatus";
+import { applyTripStatus } from "@/lib/journey/applyTripStatus";
+import { latestStatuses } from "@/lib/journey/disruption";
 
 interface LiveOption {
   option: RouteOption;

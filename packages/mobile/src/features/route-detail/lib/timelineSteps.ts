@@ -1,6 +1,6 @@
 import type { Instant, Leg, Names, RouteOption } from "@sorosoro/contract";
-import { legNames } from "@/features/results/lib/legNames";
-import { minutesBetween, waitBefore } from "@/features/results/lib/rides";
+import { legNames } from "@/lib/journey/legNames";
+import { minutesBetween, waitBefore } from "@/lib/journey/rides";
 
 export type Way =
   | { kind: "ride"; leg: Leg; isChange: boolean }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChoicePill } from "@/components/ui/pill/Pill";
 import { clockTime } from "@/i18n/formatTime";
-import { LAST_BUS, LEAVE_NOW, type SearchTime } from "../lib/searchTime";
+import { LAST_BUS, LEAVE_NOW, type SearchTime } from "@/lib/journey/searchTime";
 import { SearchTimeSheet } from "./SearchTimeSheet";
 
 interface Props {

@@ -6,9 +6,9 @@ import { JapanTimeNote } from "@/components/time/JapanTimeNote";
 import { Button } from "@/components/ui/button/Button";
 import { Choice } from "@/components/ui/choice/Choice";
 import { Sheet } from "@/components/ui/sheet/Sheet";
+import { type SearchTime, wholeMinute } from "@/lib/journey/searchTime";
 import { useServices } from "@/services/services";
 import { now } from "@/store/clockStore";
-import { type SearchTime, wholeMinute } from "../lib/searchTime";
 
 const KINDS = ["leaveAt", "arriveBy"] as const;
 

@@ -1,13 +1,13 @@
 import { japanClock, nameIn } from "@sorosoro/contract";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { LineChip } from "@/components/journey/LineChip";
+import { TwoScripts } from "@/components/journey/TwoScripts";
 import { Badge } from "@/components/ui/badge/Badge";
 import { Text } from "@/components/ui/text/Text";
-import { LineChip } from "@/features/results/components/LineChip";
-import { TwoScripts } from "@/features/results/components/TwoScripts";
-import { headsignWords } from "@/features/results/lib/legWords";
 import { clockTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
+import { headsignWords } from "@/lib/journey/legWords";
 import type { ShownName } from "@/lib/shownName";
 import { themedStyles } from "@/theme/themedStyles";
 import { useTheme } from "@/theme/ThemeProvider";

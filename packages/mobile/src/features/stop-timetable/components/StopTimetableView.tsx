@@ -3,19 +3,19 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
+import { Unanswered } from "@/components/journey/Unanswered";
 import { GoHome } from "@/components/navigation/GoHome";
 import { JapanTimeNote } from "@/components/time/JapanTimeNote";
 import { Note } from "@/components/ui/note/Note";
 import { Screen } from "@/components/ui/screen/Screen";
 import { SwitchRow } from "@/components/ui/switch-row/SwitchRow";
 import { Text } from "@/components/ui/text/Text";
-import { Unanswered } from "@/features/results/components/Unanswered";
-import { joinWords, rideWords } from "@/features/results/lib/legWords";
 import { calendarDate } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
+import { joinWords, rideWords } from "@/lib/journey/legWords";
+import { type KnownRide, useTimetableRide } from "@/store/timetableRideStore";
 import { useStopTimetable } from "../api/useStopTimetable";
 import { departuresOf } from "../lib/timetableGrid";
-import { type KnownRide, useTimetableRide } from "../store/timetableRideStore";
 import { TimetableGrid } from "./TimetableGrid";
 
 export function StopTimetableView(): ReactNode {

@@ -1,7 +1,7 @@
 import type { Language } from "@sorosoro/contract";
-import { headsignWords, joinWords } from "@/features/results/lib/legWords";
 import { clockTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
+import { headsignWords, joinWords } from "@/lib/journey/legWords";
 import { shownName } from "@/lib/shownName";
 import type { Tone } from "@/theme/tokens";
 import type { Departure } from "./timetableGrid";

@@ -12,11 +12,11 @@ import { Badge } from "@/components/ui/badge/Badge";
 import { Card } from "@/components/ui/card/Card";
 import { Icon } from "@/components/ui/icon/Icon";
 import { Text } from "@/components/ui/text/Text";
-import { joinWords } from "@/features/results/lib/legWords";
+import { disruptionWords } from "@/lib/journey/disruptionWords";
+import { joinWords } from "@/lib/journey/legWords";
 import { useTheme } from "@/theme/ThemeProvider";
 import { type ColorName, SPACE, TONES } from "@/theme/tokens";
 import type { ActiveTrip } from "../lib/activeTrip";
-import { disruptionWords } from "../lib/disruptionWords";
 import { tripHeadline, type TripPhase, tripPhase } from "../lib/tripHeadline";
 
 const LOOKS: Record<TripPhase, { icon: LucideIcon; ink: ColorName; fill: ColorName }> = {

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { useTripStatus } from "@/api/useTripStatus";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { disruptionWords } from "@/lib/journey/disruptionWords";
 import { useServices } from "@/services/services";
-import { useTripStatus } from "../api/useTripStatus";
 import { useActiveTrip } from "../hooks/useActiveTrip";
 import { useLockScreen } from "../hooks/useLockScreen";
-import { disruptionWords } from "../lib/disruptionWords";
 import { lockScreenPlan } from "../lib/lockScreenPlan";
 import type { TrackedTrip } from "../lib/trackedTrip";
 import { tripHeadline, tripPhase } from "../lib/tripHeadline";

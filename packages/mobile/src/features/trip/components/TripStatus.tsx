@@ -1,13 +1,13 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useStartSearch } from "@/features/home/hooks/useStartSearch";
-import { outdateSearches } from "@/features/results/api/useRouteSearch";
+import { outdateSearches } from "@/api/useRouteSearch";
+import { DisruptionNotice } from "@/components/journey/DisruptionNotice";
 import { DepartureCard } from "@/features/route-detail/components/DepartureCard";
+import { useStartSearch } from "@/hooks/useStartSearch";
 import { CURRENT_LOCATION, isCurrentLocation } from "@/lib/endpoint";
 import { useActiveTrip } from "../hooks/useActiveTrip";
 import type { TrackedTrip } from "../lib/trackedTrip";
 import { tripPhase } from "../lib/tripHeadline";
-import { DisruptionNotice } from "./DisruptionNotice";
 import { HeadlineCard } from "./HeadlineCard";
 import { TrackingNotes } from "./TrackingNotes";
 

@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { type Journey, showJourney } from "@/features/results/store/journeyStore";
-import { LEAVE_NOW } from "@/features/search-time/lib/searchTime";
+import { LEAVE_NOW } from "@/lib/journey/searchTime";
 import { locate, LocationError, type LocationProblem } from "@/lib/locate";
 import { useServices } from "@/services/services";
+import { type Journey, showJourney } from "@/store/journeyStore";
 import type { TrackedTrip } from "../lib/trackedTrip";
 
 interface TripMap {

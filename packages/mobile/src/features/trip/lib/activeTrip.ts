@@ -6,9 +6,9 @@ import {
   type TripState,
   tripStateAt,
 } from "@sorosoro/contract";
-import { expectedDeparture, firstRide } from "@/features/results/lib/rides";
-import { type Disruption, disruptionOf } from "./disruption";
-import { rideNames } from "./rideNames";
+import { type Disruption, disruptionOf } from "@/lib/journey/disruption";
+import { rideNames } from "@/lib/journey/rideNames";
+import { expectedDeparture, firstRide } from "@/lib/journey/rides";
 import { isTripOver, type TrackedTrip } from "./trackedTrip";
 
 /** The rider's settings and their phone's, which may change while a trip is tracked. */

@@ -1,13 +1,13 @@
 import { DEPARTED_DISPLAY_MS, type Instant, japanDay } from "@sorosoro/contract";
-import { joinWords } from "@/features/results/lib/legWords";
 import { calendarDate, clockTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
+import { disruptionWords } from "@/lib/journey/disruptionWords";
+import { joinWords } from "@/lib/journey/legWords";
+import { rideNames, type Script } from "@/lib/journey/rideNames";
 import type { AlertMessage } from "@/services/set-off-alert/setOffAlert";
 import type { CardCountdown, TripCard } from "@/services/trip-display/tripDisplay";
 import { deviceTime } from "@/store/clockStore";
 import type { ActiveTrip } from "./activeTrip";
-import { disruptionWords } from "./disruptionWords";
-import { rideNames, type Script } from "./rideNames";
 
 /**
  * What the system should hold for the rider while the app sleeps. Nothing can reword it then, so it

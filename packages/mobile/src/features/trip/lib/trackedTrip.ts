@@ -10,11 +10,11 @@ import {
   type TripStatusReply,
 } from "@sorosoro/contract";
 import { z } from "zod";
-import { expectedDeparture } from "@/features/results/lib/rides";
-import type { Search } from "@/features/results/lib/search";
 import { CURRENT_LOCATION, endpointSchema, isCurrentLocation } from "@/lib/endpoint";
-import { applyTripStatus } from "./applyTripStatus";
-import { latestStatuses } from "./disruption";
+import { applyTripStatus } from "@/lib/journey/applyTripStatus";
+import { latestStatuses } from "@/lib/journey/disruption";
+import { expectedDeparture } from "@/lib/journey/rides";
+import type { Search } from "@/lib/journey/search";
 
 /** What the device keeps of a trip: enough to read all of it offline. */
 export const trackedTripSchema = z.object({

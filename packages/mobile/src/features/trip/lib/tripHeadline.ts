@@ -1,11 +1,11 @@
 import { type Instant, type Leg, MINUTE_MS, slackMinutes } from "@sorosoro/contract";
-import { minuteWords } from "@/features/results/lib/legWords";
-import { minutesLate, ridesOf } from "@/features/results/lib/rides";
 import { clockTime, dayAndTime } from "@/i18n/formatTime";
 import { i18n } from "@/i18n/i18n";
+import { disruptionWords } from "@/lib/journey/disruptionWords";
+import { minuteWords } from "@/lib/journey/legWords";
+import { rideNames, type Script } from "@/lib/journey/rideNames";
+import { minutesLate, ridesOf } from "@/lib/journey/rides";
 import type { ActiveTrip } from "./activeTrip";
-import { disruptionWords } from "./disruptionWords";
-import { rideNames, type Script } from "./rideNames";
 
 /** Further off than this, a clock time is easier to take in than a count of minutes. */
 const LONGEST_COUNT_MS = 60 * MINUTE_MS;

@@ -6,14 +6,14 @@ import {
 } from "@sorosoro/contract";
 import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { callApi } from "@/api/client";
-import { requestTime } from "@/features/search-time/lib/searchTime";
 import { useLanguage } from "@/i18n/i18n";
+import type { Answer, Search } from "@/lib/journey/search";
+import { requestTime } from "@/lib/journey/searchTime";
 import { locate } from "@/lib/locate";
 import { useServices } from "@/services/services";
 import { now } from "@/store/clockStore";
 import { useSettings } from "@/store/settingsStore";
-import type { Answer, Search } from "../lib/search";
+import { callApi } from "./client";
 
 const SEARCH_AGAIN_MS = 5 * MINUTE_MS;
 

@@ -1,5 +1,5 @@
 import { formatInstant, type Leg, type RideStatus, type RouteOption } from "@sorosoro/contract";
-import { firstRide } from "@/features/results/lib/rides";
+import { firstRide } from "./rides";
 
 /** The option at its rides' latest times. Each walk moves with its ride and keeps its length. */
 export function applyTripStatus(option: RouteOption, statuses: readonly RideStatus[]): RouteOption {

@@ -6,7 +6,7 @@ import {
   type RideStatus,
   type RouteOption,
 } from "@sorosoro/contract";
-import { ridesOf } from "@/features/results/lib/rides";
+import { ridesOf } from "./rides";
 
 export interface Disruption {
   kind: Exclude<RideStatus["status"], "running"> | "change_at_risk";

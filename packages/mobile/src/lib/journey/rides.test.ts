@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { at, byBus, byBusAndTrain, iso } from "../../../../test/routeOptions";
+import { at, byBus, byBusAndTrain, iso } from "../../../test/routeOptions";
 import { changeWaits, expectedDeparture, firstRide, minutesBetween, minutesLate } from "./rides";
 
 function leaving(live: string) {

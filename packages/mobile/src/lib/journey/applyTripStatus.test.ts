@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { lost, running } from "../../../../test/rideStatuses";
-import { at, byBusAndTrain, iso, withRequiredFieldsOnly } from "../../../../test/routeOptions";
+import { lost, running } from "../../../test/rideStatuses";
+import { at, byBusAndTrain, iso, withRequiredFieldsOnly } from "../../../test/routeOptions";
 import { applyTripStatus } from "./applyTripStatus";
 
 const option = byBusAndTrain(at("8:17"));

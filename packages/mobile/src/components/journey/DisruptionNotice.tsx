@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button/Button";
 import { Notice } from "@/components/ui/notice/Notice";
 import { useLanguage } from "@/i18n/i18n";
-import type { Disruption } from "../lib/disruption";
-import { disruptionWords } from "../lib/disruptionWords";
+import type { Disruption } from "@/lib/journey/disruption";
+import { disruptionWords } from "@/lib/journey/disruptionWords";
 
 interface Props {
   disruption: Disruption;

@@ -1,5 +1,5 @@
 import type { Language, Leg } from "@sorosoro/contract";
-import { joinWords, rideWords } from "@/features/results/lib/legWords";
+import { joinWords, rideWords } from "./legWords";
 
 /** Names for the eye, or for the screen reader, which is given Japanese by its reading. */
 export type Script = "text" | "spoken";

@@ -5,8 +5,8 @@ import {
   tripStatusReplySchema,
 } from "@sorosoro/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { callApi } from "@/api/client";
 import { useServices } from "@/services/services";
+import { callApi } from "./client";
 
 const REFRESH_MS = 30_000;
 

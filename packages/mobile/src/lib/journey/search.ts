@@ -1,6 +1,6 @@
 import type { Instant, Point, RoutesReply } from "@sorosoro/contract";
-import type { SearchTime } from "@/features/search-time/lib/searchTime";
 import type { Endpoint } from "@/lib/endpoint";
+import type { SearchTime } from "./searchTime";
 
 export interface Search {
   origin: Endpoint;

@@ -7,7 +7,7 @@ import {
   type RouteOption,
   slackMinutes,
 } from "@sorosoro/contract";
-import { listsLatestFirst, type SearchTime } from "@/features/search-time/lib/searchTime";
+import { listsLatestFirst, type SearchTime } from "./searchTime";
 
 export type JudgedOption = { option: RouteOption; comfort: Comfort; slackMin: number };
 export type OptionGroups = Record<Comfort, JudgedOption[]>;

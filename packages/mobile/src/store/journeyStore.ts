@@ -1,7 +1,7 @@
 import type { RouteOption } from "@sorosoro/contract";
 import { router } from "expo-router";
 import { create } from "zustand";
-import type { Answer, Search } from "../lib/search";
+import type { Answer, Search } from "@/lib/journey/search";
 
 export interface Journey {
   search: Search;

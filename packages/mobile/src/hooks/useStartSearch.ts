@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type Endpoint, isCurrentLocation } from "@/lib/endpoint";
 import { rememberSearch } from "@/store/historyStore";
 import { type SearchEnd, setEndpoint, useSearch } from "@/store/searchStore";
-import { useLocationAccess } from "@/hooks/useLocationAccess";
+import { useLocationAccess } from "./useLocationAccess";
 
 function askFor(end: SearchEnd): void {
   setEndpoint(end, undefined);

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/ui/text/Text";
 import { useLanguage } from "@/i18n/i18n";
-import { legNames } from "../lib/legNames";
-import { joinWords } from "../lib/legWords";
-import { ridesOf } from "../lib/rides";
+import { legNames } from "@/lib/journey/legNames";
+import { joinWords } from "@/lib/journey/legWords";
+import { ridesOf } from "@/lib/journey/rides";
 
 /** What kind of times and fares these are, and whose. */
 export function TimesFootnote({ options }: { options: readonly RouteOption[] }): ReactNode {

@@ -5,8 +5,8 @@ import {
   type RouteOption,
 } from "@sorosoro/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { callApi } from "@/api/client";
 import { useServices } from "@/services/services";
+import { callApi } from "./client";
 
 /** What a search's reply leaves out to stay small: each ride's stops, shape and next connection. */
 export function useRideDetails(option: RouteOption | undefined): UseQueryResult<RideDetail[]> {

@@ -1,7 +1,7 @@
 import type { RideStatus } from "@sorosoro/contract";
 import { expect, test } from "vitest";
-import { lost, running } from "../../../../test/rideStatuses";
-import { at, byBusAndTrain } from "../../../../test/routeOptions";
+import { lost, running } from "../../../test/rideStatuses";
+import { at, byBusAndTrain } from "../../../test/routeOptions";
 import { applyTripStatus } from "./applyTripStatus";
 import { disruptionOf, latestStatuses } from "./disruption";
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { at, byBusAndTrain, iso, MARKET, POLES } from "../../../../test/routeOptions";
+import { at, byBusAndTrain, iso, MARKET, POLES } from "../../../test/routeOptions";
 import { durationWords, headsignWords, metreWords, rideWords, stationWords } from "./legWords";
 
 const [, bus, , train] = byBusAndTrain(at("8:17")).legs;

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { LEAVE_NOW, type SearchTime } from "@/features/search-time/lib/searchTime";
-import { at, byBus } from "../../../../test/routeOptions";
+import { at, byBus } from "../../../test/routeOptions";
 import { groupOptions, type JudgedOption, listedOptions } from "./optionGroups";
+import { LEAVE_NOW, type SearchTime } from "./searchTime";
 
 const options = [
   byBus(at("8:20"), at("8:35")),
