@@ -1,6 +1,7 @@
 import { remember } from "../core/remember";
 import { isSameStop, stopNameKey } from "../stops/sameStop";
 import type { Edition, Operator, Pattern, Pole } from "./edition";
+import { tripEnd } from "./tripDetails";
 
 /** The indexes of one line's routes in one edition, and in another. */
 export type LinePair = [number[], number[]];
@@ -77,11 +78,10 @@ function outlineOf(edition: Edition, numberOf: (pole: Pole) => number): Outline 
 /** Each trip as its two ends and their times. */
 function tripsOf(line: LineOutline, { stops }: Outline): Set<string> {
   line.trips ??= new Set(
-    line.patterns.flatMap(({ poles, starts, timings, arrivals }) => {
-      const last = poles.length - 1;
-      const ends = `${stops[poles[0]]} ${stops[poles[last]]}`;
-      const seconds = (trip: number): number => arrivals[timings[trip] * poles.length + last];
-      return Array.from(starts, (start, trip) => `${start} ${seconds(trip)} ${ends}`);
+    line.patterns.flatMap((pattern) => {
+      const { poles, starts } = pattern;
+      const ends = `${stops[poles[0]]} ${stops[poles[poles.length - 1]]}`;
+      return Array.from(starts, (start, trip) => `${start} ${tripEnd(pattern, trip)} ${ends}`);
     }),
   );
   return line.trips;

@@ -24,3 +24,8 @@ export function tripNote(edition: Edition, pattern: Pattern, trip: number): stri
   const note = pattern.notes?.[trip] ?? -1;
   return note < 0 ? undefined : edition.notes[note];
 }
+
+/** When a trip reaches its last stop, in seconds after its service day's midnight. */
+export function tripEnd({ starts, timings, arrivals, poles }: Pattern, trip: number): number {
+  return starts[trip] + arrivals[(timings[trip] + 1) * poles.length - 1];
+}

@@ -1,16 +1,10 @@
-import {
-  type Day,
-  DAY_MS,
-  type Instant,
-  japanDay,
-  MINUTE_MS,
-  startOfDay,
-} from "@sorosoro/contract";
+import { type Day, type Instant, japanDay, MINUTE_MS, startOfDay } from "@sorosoro/contract";
+import { remember } from "../core/remember";
 import type { Edition, LoadedEdition, Pattern } from "../feeds/edition";
 import { DATE, TIME } from "../feeds/gtfs/fieldValues";
-import { remember } from "../core/remember";
-import { publishedTripId, tripIds } from "../feeds/tripDetails";
+import { publishedTripId, tripEnd, tripIds } from "../feeds/tripDetails";
 import { type TripDescriptor, TripRelationship } from "./liveMessage";
+import { startTimesOf } from "./startTime";
 
 interface Trip {
   pattern: Pattern;
@@ -57,13 +51,8 @@ function namedTrips(edition: Edition, descriptor: TripDescriptor): Trip[] {
     .flatMap((pattern) => Array.from(pattern.starts, (_, trip) => ({ pattern, trip })));
 }
 
-/** When a run reaches its first stop, leaves it, and reaches its last. */
-function spanOf({ pattern, trip, serviceDay }: TripRun): [Instant, Instant, Instant] {
-  const first = pattern.timings[trip] * pattern.poles.length;
-  const at = (seconds: number): Instant =>
-    startOfDay(serviceDay) + (pattern.starts[trip] + seconds) * 1000;
-  const last = first + pattern.poles.length - 1;
-  return [at(pattern.arrivals[first]), at(pattern.departures[first]), at(pattern.arrivals[last])];
+function instantOn(day: Day, seconds: number): Instant {
+  return startOfDay(day) + seconds * 1000;
 }
 
 function distance(instant: Instant, from: Instant, to: Instant): number {
@@ -71,19 +60,22 @@ function distance(instant: Instant, from: Instant, to: Instant): number {
 }
 
 /** How far a run starts from when a descriptor says: Infinity if it is on another day. */
-function startGap(run: TripRun, startDay?: Day, seconds?: number): number {
+function startGap(run: TripRun, named: TripDescriptor, startDay?: Day, seconds?: number): number {
   const date = startDay ?? run.serviceDay;
   if (seconds === undefined) return date === run.serviceDay ? 0 : Infinity;
   // As instants, 24:20:00 on one date and 00:20:00 on the next are the same start.
-  const [ready, leaves] = spanOf(run);
-  const gap = distance(startOfDay(date) + seconds * 1000, ready, leaves);
-  return startDay === undefined ? gap % DAY_MS : gap;
+  const [ready, leaves] = startTimesOf(run.pattern, run.trip, named).map((time) =>
+    instantOn(run.serviceDay, time),
+  );
+  const dates = startDay === undefined ? [date - 1, date, date + 1] : [date];
+  return Math.min(...dates.map((day) => distance(instantOn(day, seconds), ready, leaves)));
 }
 
 /** The run of a trip that news with no date is of, if any. */
 function undatedRun(runs: TripRun[], sentAt: Instant): TripRun[] {
-  const isNear = (run: TripRun): boolean => {
-    const [, leaves, ends] = spanOf(run);
+  const isNear = ({ pattern, trip, serviceDay }: TripRun): boolean => {
+    const leaves = instantOn(serviceDay, pattern.starts[trip]);
+    const ends = instantOn(serviceDay, tripEnd(pattern, trip));
     return distance(sentAt, leaves, ends) <= OTHER_DAY_MS;
   };
   const run = runs.find(isNear) ?? runs.find(({ serviceDay }) => serviceDay === japanDay(sentAt));
@@ -111,7 +103,7 @@ export function findTrip(
       const runs = [day - 1, day, day + 1].map((serviceDay) => ({ ...trip, edition, serviceDay }));
       return startDate ? runs : undatedRun(runs, sentAt);
     })
-    .map((run) => ({ run, gap: startGap(run, startDay, seconds) }))
+    .map((run) => ({ run, gap: startGap(run, descriptor, startDay, seconds) }))
     .filter(({ run, gap }) => gap <= (keepsInterval ? UNSCHEDULED_START_MS : 0) && isRunning(run))
     .toSorted((a, b) => a.gap - b.gap);
   return best?.gap === second?.gap ? undefined : best.run;

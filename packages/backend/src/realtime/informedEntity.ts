@@ -3,6 +3,7 @@ import { DATE, TIME } from "../feeds/gtfs/fieldValues";
 import { publishedTripId, tripId } from "../feeds/tripDetails";
 import type { EntitySelector } from "./liveMessage";
 import type { AlertedRide } from "./liveTimes";
+import { startTimesOf } from "./startTime";
 
 // An alert's selector picks a ride if every field that it gives agrees: first those that all rides
 // on a pattern share, then the rest.
@@ -34,12 +35,14 @@ export function fitsPattern(selector: EntitySelector, edition: Edition, pattern:
 /** A stop's alert is for those who board or get off there, not for those who ride past. */
 export function fitsRide({ stopId, trip: named = {} }: EntitySelector, ride: AlertedRide): boolean {
   const { edition, pattern, trip, serviceDay, board, alight } = ride;
-  const wait = pattern.departures[pattern.timings[trip] * pattern.poles.length];
+  const [earliest, latest] = startTimesOf(pattern, trip, named);
+  const start = named.startTime ? (TIME.parse(named.startTime) ?? NaN) : latest;
   return (
     (!stopId ||
       [board, alight].some((call) => isStop(edition.poles[pattern.poles[call]], stopId))) &&
     (!named.tripId || named.tripId === publishedTripId(tripId(pattern, trip))) &&
     (!named.startDate || DATE.parse(named.startDate) === serviceDay) &&
-    (!named.startTime || TIME.parse(named.startTime) === pattern.starts[trip] + wait)
+    earliest <= start &&
+    start <= latest
   );
 }

@@ -6,7 +6,7 @@ import { at, encodeMessage, loadedEdition } from "./liveFixture";
 
 const { edition } = await loadedEdition({
   stops: { terminal: { location_type: 1 }, B: { parent_station: "terminal" } },
-  trips: ["1 direction_id=1: A 08:00, B 08:10, C 08:20, D 08:30"],
+  trips: ["1 direction_id=1: A 07:55-08:00, B 08:10, C 08:20, D 08:30"],
 });
 const RIDE = {
   edition,
@@ -50,6 +50,8 @@ test.each([
   [{ stopId: "", agencyId: "", routeId: "1", trip: { tripId: "" } }, true],
   [{ trip: { tripId: "t1", startDate: "20260618", startTime: "08:00:00" } }, true],
   [{ trip: { tripId: "t1", startDate: "20260619" } }, false],
+  [{ trip: { tripId: "t1", startTime: "07:55:00" } }, true],
+  [{ trip: { tripId: "t1", startTime: "08:05:00" } }, false],
   [{ trip: { tripId: "t2" } }, false],
   [{}, false],
 ])("an alert for %j concerns a ride from B to D: %s", (selector, shown) => {

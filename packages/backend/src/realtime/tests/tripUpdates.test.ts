@@ -14,7 +14,7 @@ const loaded = await loadedEdition({
     "2 trip_id=loop: A 08:00 stop_sequence=0, B 08:10 stop_sequence=10, A 08:20 stop_sequence=20",
     "3 trip_id=night: A 24:20, B 24:40",
     "3 trip_id=dawn: A 00:10, B 00:30",
-    "3 trip_id=evening: A 22:00, B 22:30",
+    "3 trip_id=evening: A 21:55-22:00, B 22:30",
     "3 trip_id=sunday service_id=sunday: A 08:00, B 08:30",
     "4 trip_id=shuttle: A 00:00, B 00:05",
     "5 trip_id=twin1 direction_id=0: A 08:00, B 08:10",
@@ -172,6 +172,24 @@ describe("which run an update is of", () => {
     [
       "another start's trip of that id",
       { tripId: "t1", startTime: "08:30:00" },
+      "08:05",
+      undefined,
+    ],
+    [
+      "a start that is its first arrival",
+      { tripId: "evening", startTime: "21:55:00" },
+      "21:50",
+      "evening 06-18",
+    ],
+    [
+      "a start by the clock, with no date",
+      { tripId: "night", startTime: "00:20:00" },
+      "00:25",
+      "night 06-17",
+    ],
+    [
+      "a frequency trip, by no start of its own",
+      { tripId: "shuttle", startTime: "08:15:00" },
       "08:05",
       undefined,
     ],
