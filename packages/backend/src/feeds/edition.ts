@@ -54,7 +54,7 @@ export const Call = {
   signalDriver: 4,
   /** Boarding needs a booking. */
   booked: 8,
-  /** The feed leaves the time blank, or gives only an interval between vehicles. */
+  /** The feed leaves the time blank, calls it approximate, or gives only an interval. */
   estimated: 16,
 } as const;
 
@@ -80,7 +80,7 @@ export interface Pattern {
   arrivals: Int32Array;
   departures: Int32Array;
 
-  /** By trip: seconds after its service day's midnight, its timing and its service. */
+  /** By trip: its first departure, in seconds after midnight; its timing; and its service. */
   starts: Int32Array;
   timings: Int32Array;
   services: Int32Array;

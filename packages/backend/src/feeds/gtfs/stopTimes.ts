@@ -36,7 +36,8 @@ const NO_DROP_OFF = 1;
 
 function readCall(row: Row): number {
   const alights = row.optional("drop_off_type", BOARDING_TYPE) === NO_DROP_OFF ? 0 : Call.alights;
-  return CALL_BY_PICKUP_TYPE[row.optional("pickup_type", BOARDING_TYPE) ?? 0] | alights;
+  const estimated = row.text("timepoint") === "0" ? Call.estimated : 0;
+  return CALL_BY_PICKUP_TYPE[row.optional("pickup_type", BOARDING_TYPE) ?? 0] | alights | estimated;
 }
 
 const FIELDS = 8;

@@ -48,6 +48,13 @@ describe("times", () => {
     ]);
   });
 
+  test("a time that is no timepoint is marked too", async () => {
+    const { patterns } = await editionOf({
+      trips: ["1: A 08:00 timepoint=1, B 08:05 timepoint=0, C 08:10"],
+    });
+    expect([...patterns[0].calls].map((call) => call & estimated)).toEqual([0, estimated, 0]);
+  });
+
   test("one of a call's two times stands for both", async () => {
     const edition = await editionOf({ trips: ["1: A -08:00, B 08:10-"] });
     expect(tripsOf(edition)).toEqual([TRIP]);
