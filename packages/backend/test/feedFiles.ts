@@ -130,20 +130,14 @@ export function zipOf(files: FeedFiles): Buffer {
 }
 
 let scratch: string | undefined;
+const removeScratch = () => void (scratch && rmSync(scratch, { recursive: true, force: true }));
+// Vitest kills its workers, so they never see "exit". The benchmarks run without it.
+if (process.env.VITEST) (await import("vitest")).afterAll(removeScratch);
+else process.once("exit", removeScratch);
 
 /** Writes files to a new temporary path that ends in `name`: a zip or, without `.zip`, a folder. */
 export function writeFiles(files: FeedFiles, name = "gtfs.zip"): string {
-  if (!scratch) {
-    const folder = mkdtempSync(join(tmpdir(), "sorosoro-feeds-"));
-    scratch = folder;
-    const remove = () => rmSync(folder, { recursive: true, force: true });
-    process.once("exit", remove);
-    // This is how vitest ends its workers, and it skips "exit".
-    process.once("SIGTERM", () => {
-      remove();
-      process.kill(process.pid);
-    });
-  }
+  scratch ??= mkdtempSync(join(tmpdir(), "sorosoro-feeds-"));
   const path = join(mkdtempSync(join(scratch, "feed-")), name);
   if (name.endsWith(".zip")) {
     writeFileSync(path, zipOf(files));

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { createServer, type IncomingHttpHeaders } from "node:http";
 import type { AddressInfo } from "node:net";
 
 /**
@@ -9,10 +9,10 @@ import type { AddressInfo } from "node:net";
  */
 export async function startPublisher() {
   const files = new Map();
-  const requests: { path?: string; at: number; status: number }[] = [];
+  const requests: { path?: string; headers: IncomingHttpHeaders; status: number }[] = [];
   const server = createServer((request, response) => {
     const file = files.get(request.url) ?? 404;
-    const entry = { path: request.url, at: performance.now(), status: 0 };
+    const entry = { path: request.url, headers: request.headers, status: 0 };
     requests.push(entry);
     if (typeof file === "function") return file(request, response);
 

@@ -1,6 +1,8 @@
+import type { Names } from "@sorosoro/contract";
 import { toRomaji } from "wanakana";
 
 const KATAKANA_OFFSET = "ア".charCodeAt(0) - "あ".charCodeAt(0);
+const ALL_KANA = /^[ぁ-ゖァ-ヶ][ぁ-ゖァ-ー\s]*$/;
 const MORA = /(っ?)([ぁ-ぢつ-ゖ][ぁぃぅぇぉゃゅょ]?)|[っー]/g;
 
 /** Starts with the sounds that wanakana spells as they are keyed in, not as they are heard. */
@@ -54,4 +56,11 @@ export function romanise(kana: string): string {
     .replace(/(?<=\d)(?=[a-z])/g, "-")
     .replace(/(?<=^|[ (〈])[a-z]/g, (letter) => letter.toUpperCase())
     .trim();
+}
+
+/** A name in kana is its own reading, and a reading gives the English that is missing. */
+export function completeNames(names: Names): Names {
+  const kana = names.kana ?? (ALL_KANA.test(names.ja) ? toHiragana(names.ja) : undefined);
+  if (!kana || /\p{sc=Han}/u.test(kana)) return names;
+  return { ...names, kana, en: names.en ?? romanise(kana) };
 }

@@ -90,6 +90,11 @@ const serverVariables = databaseVariables.extend({
     .default("info"),
 });
 
+/** A variable that names a publisher or its mirror, with no slash at the end. */
+export const publisherAddress = z
+  .url({ protocol: /^https?$/, error: "must be an http or https address" })
+  .transform((url) => url.replace(/\/$/, ""));
+
 /** A variable that is set but empty counts as unset, as it does in a compose or systemd file. */
 export function readVariables<Schema extends z.ZodType>(
   schema: Schema,

@@ -1,5 +1,5 @@
 import type { Point } from "@sorosoro/contract";
-import { mostCentral } from "../places/mostCentral";
+import { mostCentral } from "../core/mostCentral";
 import type { EditionSummary } from "./models";
 import type { FeedContent } from "./readFeed";
 

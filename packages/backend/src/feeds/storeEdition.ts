@@ -119,7 +119,7 @@ export async function storeEdition(
         })),
       { transaction },
     );
-    await indexStops(database, transaction, id, edition);
+    await indexStops(database, transaction, { id, feedId }, edition);
 
     const stored = { ...facts, id, firstDay, lastDay };
     await drop(longSuperseded([...siblings.filter((each) => each !== replaced), stored], now));

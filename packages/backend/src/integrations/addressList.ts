@@ -2,8 +2,10 @@ import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
 import { parse as parsePath } from "node:path";
 import { type DownloadOptions, withLocalFile, withoutSecrets } from "../core/download";
+import { statInput } from "../core/inputError";
 import { parsePrefecture } from "../core/prefectures";
 import { readCsv } from "../core/readCsv";
+import { remember } from "../core/remember";
 import { type Catalogue, type ListedFeed, plainText } from "./catalogue";
 import { openLicence } from "./licences";
 import { ODPT_ASSOCIATION } from "./odpt";
@@ -24,7 +26,11 @@ async function readRows(
     const trimmed = cells.map(plainText);
     if (trimmed.some(Boolean)) table.push(trimmed);
   };
-  await withLocalFile(input, (path) => readCsv("the list", createReadStream(path), keep), options);
+  const read = async (path: string): Promise<void> => {
+    if ((await statInput(path)).isDirectory()) throw new Error("the list is a folder");
+    await readCsv("the list", createReadStream(path), keep);
+  };
+  await withLocalFile(input, read, options);
   const columns = (table.shift() ?? []).map((name) => name.toLowerCase());
   const missing = required.find((name) => !columns.includes(name));
   if (missing) throw new Error(`the list has no ${missing} column`);
@@ -42,8 +48,7 @@ function isNext({ ver }: Row): boolean {
 function rowsByFeed(rows: Row[]): [key: string, rows: Row[]][] {
   const byLabel = new Map<string, Row[]>();
   for (const row of new Map(rows.map((row) => [row.url ?? row.label, row])).values()) {
-    const label = row.label ?? row.url ?? "";
-    byLabel.set(label, [...(byLabel.get(label) ?? []), row]);
+    remember(byLabel, row.label ?? row.url ?? "", (): Row[] => []).push(row);
   }
   return [...byLabel].flatMap(([label, labelled]): [string, Row[]][] => {
     const current = labelled.filter((row) => !isNext(row));

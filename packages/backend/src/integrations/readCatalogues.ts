@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { isUrl } from "../core/download";
-import { readVariables } from "../core/settings";
+import { publisherAddress, readVariables } from "../core/settings";
 import { SetupError } from "../core/setupError";
 import { userPath } from "../core/userPath";
 import { ownAddressList, publicAddressList } from "./addressList";
@@ -9,11 +9,11 @@ import { gtfsDataJp } from "./gtfsDataJp";
 import { odpt } from "./odpt";
 
 function address(standard: string): z.ZodType<string | undefined, string | undefined> {
-  const error = "must be an http or https address, or off";
   return z
-    .union([z.literal("off"), z.url({ protocol: /^https?$/, error })], error)
+    .string()
     .default(standard)
-    .transform((url) => (url === "off" ? undefined : url.replace(/\/$/, "")));
+    .transform((text) => (text === "off" ? undefined : text))
+    .pipe(publisherAddress.optional());
 }
 
 const catalogueVariables = z.object({

@@ -1,5 +1,4 @@
-import type { Names } from "@sorosoro/contract";
-import { romanise, toHiragana } from "../core/romanise";
+import { romanise } from "../core/romanise";
 import {
   MAX_KEY_LENGTH,
   nameEndings,
@@ -29,13 +28,6 @@ export interface IndexEntry {
 interface IndexKey extends Prominence {
   key: string;
   traits: number;
-}
-
-/** A name in kana is its own reading, and a reading gives the English that is missing. */
-export function completeNames(names: Names): Names {
-  const reading = names.kana ?? names.ja;
-  if ((names.kana && names.en) || !/^[ぁ-ゖァ-ー\s]+$/.test(reading)) return names;
-  return { ...names, kana: toHiragana(reading), en: names.en ?? romanise(reading) };
 }
 
 function traitsOf({ record: { sort, names }, traits = 0 }: IndexEntry): number {

@@ -49,7 +49,7 @@ export async function removeLandmarks(
 export async function indexLandmarks(
   database: Database,
   transaction: Transaction,
-  landmarks: Iterable<Landmark> | AsyncIterable<Landmark>,
+  landmarks: readonly Landmark[],
 ): Promise<void> {
   const batch = new Map<string, IndexEntry>();
   const store = async (): Promise<void> => {
@@ -57,7 +57,7 @@ export async function indexLandmarks(
     await addEntries(database, transaction, { source: "streets" }, [...batch.values()]);
     batch.clear();
   };
-  for await (const landmark of landmarks) {
+  for (const landmark of landmarks) {
     batch.set(landmark.id, entryOf(landmark));
     if (batch.size === BATCH_SIZE) await store();
   }

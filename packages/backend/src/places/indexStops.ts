@@ -1,9 +1,10 @@
-import { QueryTypes, type Transaction } from "sequelize";
+import type { Transaction } from "sequelize";
 import type { Database } from "../core/database";
+import { remember } from "../core/remember";
 import type { Edition, Line, Pole } from "../feeds/edition";
 import { isSameStop, stopNameKey } from "../stops/sameStop";
 import type { IndexEntry } from "./indexEntry";
-import { mostCentral } from "./mostCentral";
+import { mostCentral } from "../core/mostCentral";
 import { addEntries } from "./placeIndex";
 import { PROMINENCE, stationProminence } from "./ranking";
 import { servedCells } from "./servedCells";
@@ -23,11 +24,11 @@ function namedStops({ patterns, poles, lines }: Edition): NamedStop[] {
     for (const index of pattern.poles) {
       const pole = poles[index];
       const name = `${line.mode} ${stopNameKey(pole.names.ja)}`;
-      const namesakes = byName.get(name) ?? [];
+      const namesakes = remember(byName, name, (): NamedStop[] => []);
       let stop = namesakes.find((other) => other.poles.some((known) => isSameStop(known, pole)));
       if (!stop) {
         stop = { mode: line.mode, poles: [], lines: new Set() };
-        byName.set(name, [...namesakes, stop]);
+        namesakes.push(stop);
       }
       if (!stop.poles.includes(pole)) stop.poles.push(pole);
       stop.lines.add(line);
@@ -71,13 +72,9 @@ function entryOf({ mode, poles, lines }: NamedStop, feedId: string, edition: Edi
 export async function indexStops(
   database: Database,
   transaction: Transaction,
-  editionId: number,
+  { id: editionId, feedId }: { id: number; feedId: string },
   edition: Edition,
 ): Promise<void> {
-  const [{ feedId }] = await database.query<{ feedId: string }>(
-    `SELECT feed_id AS "feedId" FROM editions WHERE id = $1`,
-    { bind: [editionId], type: QueryTypes.SELECT, transaction },
-  );
   const entries = namedStops(edition).map((stop) => entryOf(stop, feedId, edition));
   await addEntries(database, transaction, { source: "feeds", editionId }, entries);
   await database.query("INSERT INTO served_cells SELECT unnest($1::integer[]), $2", {

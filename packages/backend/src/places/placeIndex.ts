@@ -2,7 +2,8 @@ import { QueryTypes, type Transaction } from "sequelize";
 import { copyRows, type CopyValue } from "../core/copyRows";
 import type { Database } from "../core/database";
 import type { OnProgress } from "../core/progress";
-import { completeNames, type IndexEntry, keysOf } from "./indexEntry";
+import { completeNames } from "../core/romanise";
+import { type IndexEntry, keysOf } from "./indexEntry";
 import { mergeKey } from "./placeRecord";
 import { cellOf } from "./servedCells";
 

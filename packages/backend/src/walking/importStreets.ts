@@ -3,6 +3,7 @@ import type { Transaction } from "sequelize";
 import { copyRows, type CopyValue } from "../core/copyRows";
 import type { Database } from "../core/database";
 import { markDataChanged } from "../core/dataRevision";
+import { withLocalFile, withoutSecrets } from "../core/download";
 import { InputError } from "../core/inputError";
 import type { OnProgress } from "../core/progress";
 import { indexLandmarks, removeLandmarks } from "../places/indexLandmarks";
@@ -72,13 +73,15 @@ async function creditOpenStreetMap(database: Database, transaction: Transaction)
   });
 }
 
-/** Loads an `.osm.pbf` extract's streets and landmarks, wholly or not at all. */
+/** Loads the streets and landmarks of an `.osm.pbf` file or address, wholly or not at all. */
 export async function importStreets(
   database: Database,
-  path: string,
+  input: string,
   onProgress?: OnProgress,
 ): Promise<StreetsReport> {
-  const extract = await readExtract(path, onProgress);
+  const extract = await withLocalFile(input, (path) => readExtract(path, onProgress), {
+    onProgress,
+  });
   const { extracts } = streetModels(database);
 
   return database.transaction(async (transaction) => {
@@ -93,7 +96,7 @@ export async function importStreets(
       throw new InputError(`the file is cut short: it holds only the start of ${fuller.name}`);
     }
     await extracts.destroy({ where: { id: replaced.map(({ id }) => id) }, transaction });
-    await storeExtract(database, transaction, basename(path), extract, others);
+    await storeExtract(database, transaction, basename(withoutSecrets(input)), extract, others);
 
     onProgress?.({ step: "Storing landmarks" });
     const stillHeld = new Set(others.flatMap(({ landmarkIds }) => landmarkIds));

@@ -2,8 +2,8 @@ import { formatDay, japanDay } from "@sorosoro/contract";
 import { Command } from "commander";
 import type { Database } from "../../core/database";
 import { importFeed, type ImportReport } from "../../feeds/importFeed";
-import { counted } from "../counted";
-import { loadEach } from "../loadEach";
+import { counted } from "../../core/counted";
+import { loadEach, withFoldersOpened } from "../loadEach";
 
 const OUTCOMES = {
   added: "loaded as",
@@ -42,10 +42,10 @@ function describe(report: ImportReport): string {
 export function importCommand(database: Database): Command {
   return new Command("import")
     .description("load GTFS feeds, each wholly or not at all")
-    .argument("<FILE...>", "a zip, a folder or a URL")
+    .argument("<FILE...>", "a zip, a folder of zips, an unzipped feed or a URL")
     .option("--feed <ID>", "the feed that these are editions of (default: named after each file)")
     .action((inputs: string[], { feed }: { feed?: string }) =>
-      loadEach(inputs, async (input, onProgress) =>
+      loadEach(withFoldersOpened(inputs, ".zip", "stop_times.txt"), async (input, onProgress) =>
         describe(await importFeed(database, input, { feedId: feed, onProgress })),
       ),
     );

@@ -7,7 +7,7 @@ import { feedNotes } from "../../sources/feedNotes";
 import { timetableSource } from "../../sources/listSources";
 import type { FeedSourceRow, MapSourceRow } from "../../sources/models";
 import { readFeedSources, readMapSources } from "../../sources/repository";
-import { counted } from "../counted";
+import { counted } from "../../core/counted";
 import { table } from "../table";
 
 type FeedSources = ReadonlyMap<string, FeedSourceRow>;

@@ -1,9 +1,8 @@
 import { Command } from "commander";
 import type { Database } from "../../core/database";
-import { withLocalFile } from "../../core/download";
 import { importStreets, type StreetsReport } from "../../walking/importStreets";
-import { counted } from "../counted";
-import { loadEach } from "../loadEach";
+import { counted } from "../../core/counted";
+import { loadEach, withFoldersOpened } from "../loadEach";
 
 function summary({ wayCount, landmarkCount, dataDate, replaced }: StreetsReport): string {
   return [
@@ -16,12 +15,10 @@ function summary({ wayCount, landmarkCount, dataDate, replaced }: StreetsReport)
 export function streetsCommand(database: Database): Command {
   return new Command("streets")
     .description("load the walking network and landmarks from OpenStreetMap extracts")
-    .argument("<FILE...>", "an .osm.pbf file or its URL")
+    .argument("<FILE...>", "an .osm.pbf file, a folder of them or a URL")
     .action((inputs: string[]) =>
-      loadEach(inputs, async (input, onProgress) => {
-        const load = (path: string): Promise<StreetsReport> =>
-          importStreets(database, path, onProgress);
-        return summary(await withLocalFile(input, load, { onProgress }));
-      }),
+      loadEach(withFoldersOpened(inputs, ".pbf"), async (input, onProgress) =>
+        summary(await importStreets(database, input, onProgress)),
+      ),
     );
 }

@@ -6,7 +6,7 @@ import { readCatalogues } from "../../integrations/readCatalogues";
 import { syncCatalogues, type SyncOptions } from "../../sources/sync/syncCatalogues";
 import { type CatalogueReport, type FeedReport, OUTCOMES } from "../../sources/sync/syncReport";
 import { prefectureArgument } from "../arguments";
-import { counted } from "../counted";
+import { counted } from "../../core/counted";
 import { showProgress } from "../showProgress";
 import { table } from "../table";
 

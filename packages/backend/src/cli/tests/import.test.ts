@@ -1,27 +1,17 @@
-import { execFile } from "node:child_process";
-import { once } from "node:events";
-import { createServer } from "node:http";
-import { dirname } from "node:path";
-import { fileURLToPath } from "node:url";
-import { afterAll, expect, onTestFinished, test } from "vitest";
-import { feedFiles, writeFeed, zipOf } from "../../../test/feedFiles";
+import { dirname, join } from "node:path";
+import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { feedFiles, writeFeed, writeFiles, zipOf } from "../../../test/feedFiles";
+import { startPublisher } from "../../../test/publisher";
+import { runData } from "../../../test/runData";
 import { createTestDatabase } from "../../../test/testDatabase";
 import { listFeeds } from "../../feeds/listFeeds";
 
-const { url, database, drop } = await createTestDatabase();
+const { database, drop } = await createTestDatabase();
 afterAll(drop);
 
 function data(folder, ...words) {
-  const script = fileURLToPath(new URL("../data.ts", import.meta.url));
-  const env = { ...process.env, DATABASE_URL: url, INIT_CWD: folder };
-  return new Promise((resolve) => {
-    execFile(
-      process.execPath,
-      ["--import", "tsx", script, ...words],
-      { env },
-      (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
-    );
-  });
+  vi.stubEnv("INIT_CWD", folder);
+  return runData(database, ...words);
 }
 
 test("loads a zip, a folder and an address into a new database, past one that fails", async () => {
@@ -37,12 +27,12 @@ test("loads a zip, a folder and an address into a new database, past one that fa
       trips: ["2: C 08:00, D 08:10"],
     }),
   );
-  const server = createServer((_, response) => response.end(served)).listen(0, "127.0.0.1");
-  onTestFinished(() => void server.close());
-  await once(server, "listening");
-  const address = `http://127.0.0.1:${server.address().port}/village.zip`;
+  const { url, files, stop } = await startPublisher();
+  onTestFinished(stop);
+  files.set("/village.zip?key=secret", served);
+  const address = `${url}/village.zip`;
 
-  const { status, stdout, stderr } = await data(
+  const { failed, output, errors } = await data(
     dirname(zip),
     "import",
     "town.zip",
@@ -51,7 +41,7 @@ test("loads a zip, a folder and an address into a new database, past one that fa
     `${address}?key=secret`,
   );
 
-  expect(stdout.split("\n")).toEqual([
+  expect(output.split("\n").filter((line) => !errors.includes(line))).toEqual([
     "✓ town.zip: loaded as town, 2020-01-01 to 2039-12-31",
     "  試験バス: 1 line, 2 stops, 2 trips",
     "  Skipped 1 bad row, which cost 1 trip:",
@@ -61,16 +51,36 @@ test("loads a zip, a folder and an address into a new database, past one that fa
     "  The same timetable as town: each day uses only the newest.",
     `✓ ${address}: loaded as village, 2020-04-01 to 2021-03-31 (it has run out)`,
     "  別バス: 1 line, 2 stops, 1 trip",
-    "",
   ]);
-  expect(stderr).toContain(`✗ ${broken}: stops.txt line 1: the header has no stop_name column\n`);
-  expect(status).toBe(1);
+  expect(errors).toEqual([`✗ ${broken}: stops.txt line 1: the header has no stop_name column`]);
+  expect(failed).toBe(true);
   expect((await listFeeds(database)).map(({ id }) => id)).toEqual(["copy", "town", "village"]);
 });
 
 test("--feed names the feed", async () => {
   const folder = writeFeed({ trips: ["3: E 08:00, F 08:10"] }, "unzipped");
-  const { status, stdout } = await data(folder, "import", ".", "--feed", "valley");
-  expect(stdout).toContain("loaded as valley");
-  expect(status).toBe(0);
+  const { failed, output } = await data(folder, "import", ".", "--feed", "valley");
+  expect(output).toContain("loaded as valley");
+  expect(failed).toBe(false);
+});
+
+test("a folder of zips stands for each of them, unless it is itself a feed", async () => {
+  const feed = (name) => feedFiles({ operator: name, trips: [`4: ${name} 08:00, H 08:10`] });
+  const zips = writeFiles(
+    {
+      "east.zip": zipOf(feed("east")),
+      "WEST.ZIP": zipOf(feed("west")),
+      "._east.zip": "",
+      "notes.txt": "",
+    },
+    "zips",
+  );
+  const unzipped = writeFiles({ ...feed("north"), "old.zip": "" }, "north");
+  const { output, failed } = await data(dirname(zips), "import", "zips", unzipped);
+  expect(output.match(/(?<=✓ ).*(?=: loaded)/g)).toEqual([
+    join("zips", "WEST.ZIP"),
+    join("zips", "east.zip"),
+    unzipped,
+  ]);
+  expect(failed).toBe(false);
 });

@@ -1,21 +1,21 @@
-import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
-import { createServer } from "node:http";
 import { basename } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
+import { setTimeout as sleep } from "node:timers/promises";
+import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { startPublisher } from "../../../test/publisher";
 import { downloadIfChanged, withLocalFile, withoutSecrets } from "../download";
+
+vi.mock("node:timers/promises", () => ({ setTimeout: vi.fn() }));
+beforeEach(() => void sleep.mockClear());
 
 /** Answers each request with the next handler, and all later ones with the last. */
 async function serve(...handlers) {
-  const requests = [];
-  const server = createServer((request, response) => {
-    requests.push({ headers: request.headers, at: performance.now() });
-    (handlers[requests.length - 1] ?? handlers.at(-1))(response);
-  }).listen(0, "127.0.0.1");
-  await once(server, "listening");
-  onTestFinished(() => server.close().closeAllConnections());
-  return { url: `http://127.0.0.1:${server.address().port}/files/feed.zip?key=1`, requests };
+  const { url, files, requests, stop } = await startPublisher();
+  onTestFinished(stop);
+  const next = (_, response) => (handlers[requests.length - 1] ?? handlers.at(-1))(response);
+  files.set("/files/feed.zip?key=1", next).set("/elsewhere", next);
+  return { url: `${url}/files/feed.zip?key=1`, requests };
 }
 
 const answer =
@@ -23,8 +23,7 @@ const answer =
   (response) =>
     response.writeHead(status, headers).end(body);
 const whole = answer(200, {}, "whole");
-const text = (url, options = {}) =>
-  withLocalFile(url, (path) => readFile(path, "utf8"), { backOffMs: 1, ...options });
+const text = (url, options = {}) => withLocalFile(url, (path) => readFile(path, "utf8"), options);
 
 test("hands over a file named as the address ends, and then removes it", async () => {
   const { url } = await serve(answer(302, { location: "/elsewhere" }), whole);
@@ -64,12 +63,13 @@ test.each([
 ])("tries again after %s", async (_, failure) => {
   const { url } = await serve(failure, failure, whole);
   expect(await text(url)).toBe("whole");
+  expect(sleep.mock.calls).toEqual([[1000], [2000]]);
 });
 
 test("waits as long as Retry-After asks", async () => {
-  const { url, requests } = await serve(answer(429, { "retry-after": "1" }), whole);
+  const { url } = await serve(answer(429, { "retry-after": "90" }), whole);
   await text(url);
-  expect(requests[1].at - requests[0].at).toBeGreaterThan(990);
+  expect(sleep.mock.calls).toEqual([[90_000]]);
 });
 
 test.each([

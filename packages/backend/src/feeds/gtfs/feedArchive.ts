@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import { readdir, stat } from "node:fs/promises";
 import { join, posix } from "node:path";
-import { InputError, quote } from "../../core/inputError";
+import { InputError, quote, statInput } from "../../core/inputError";
 import { type ArchivedFile, openZip } from "../../core/zipFile";
 import { checkLimit, MEGABYTE } from "./limits";
 
@@ -77,10 +77,7 @@ export async function withFeedArchive<Result>(
   path: string,
   read: (archive: FeedArchive) => Promise<Result>,
 ): Promise<Result> {
-  const kind = await stat(path).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === "ENOENT" ? new InputError("there is no such file or folder") : error;
-  });
-  if (kind.isDirectory()) return read(findTables(await filesOfFolder(path)));
+  if ((await statInput(path)).isDirectory()) return read(findTables(await filesOfFolder(path)));
 
   const zip = await openZip(path);
   try {

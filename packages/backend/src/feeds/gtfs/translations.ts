@@ -1,7 +1,6 @@
 import type { Names } from "@sorosoro/contract";
-import { toHiragana } from "wanakana";
 import { remember } from "../../core/remember";
-import { romanise } from "../../core/romanise";
+import { completeNames, toHiragana } from "../../core/romanise";
 import type { FeedTables } from "./feedTables";
 
 /** A field's text in every known script. `field` is `stops.stop_name`; `ids` are its row's. */
@@ -19,15 +18,12 @@ export function onOneLine(text: string): string {
   return text.replaceAll(/\p{Cc}+/gu, " ");
 }
 
-function completeNames(text: string, found: Partial<Names>): Names {
+function namesOf(text: string, found: Partial<Names>): Names {
   const names: Names = { ja: onOneLine(found.ja ?? text) };
-  const reading = found.kana?.normalize("NFKC");
-  if (reading) names.kana = toHiragana(reading, { passRomaji: true, convertLongVowelMark: false });
-  const readable = names.kana && !/\p{Script=Han}/u.test(names.kana) ? names.kana : undefined;
-  const en = found.en?.normalize("NFKC") ?? (readable && romanise(readable));
-  if (en) names.en = en;
+  if (found.kana) names.kana = toHiragana(found.kana.normalize("NFKC"));
+  if (found.en) names.en = found.en.normalize("NFKC");
   if (found.vi) names.vi = found.vi.normalize("NFC");
-  return names;
+  return completeNames(names);
 }
 
 /** Reads either layout: the standard one, or GTFS-JP's older `trans_id,lang,translation`. */
@@ -62,6 +58,6 @@ export async function readTranslations(tables: FeedTables): Promise<Translate> {
       ...(ids.length > 0 && known.get(byRecord(field, ids))),
     };
     const key = [text, found.ja, found.kana, found.en, found.vi].join("\0");
-    return remember(made, key, () => completeNames(text, found));
+    return remember(made, key, () => namesOf(text, found));
   };
 }

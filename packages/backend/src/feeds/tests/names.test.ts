@@ -48,6 +48,14 @@ describe("translations.txt", () => {
       { ja: "センター", kana: "せんたー", en: "Center" },
     ]);
   });
+
+  test("a name in kana needs no row, and a reading with kanji in it gives no English", async () => {
+    const { poles } = await editionOf({
+      trips: ["1: ゆめタウン 08:00, 港 08:10"],
+      files: translations("trans_id,lang,translation", "港,ja-Hrkt,港"),
+    });
+    expect(poles.map(({ names }) => names.en)).toEqual(["Yumetaun", undefined]);
+  });
 });
 
 describe("a pole under a station", () => {

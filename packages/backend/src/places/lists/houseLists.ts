@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { counted } from "../../cli/counted";
+import { counted } from "../../core/counted";
 import { copyRows } from "../../core/copyRows";
 import type { MapSource } from "../../sources/recordSource";
 import { townKey } from "../findHouses";

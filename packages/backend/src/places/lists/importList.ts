@@ -1,14 +1,14 @@
-import { statSync } from "node:fs";
 import { readdir } from "node:fs/promises";
 import { basename, join } from "node:path";
-import { counted } from "../../cli/counted";
+import { counted } from "../../core/counted";
 import type { Database } from "../../core/database";
 import { markDataChanged } from "../../core/dataRevision";
 import { withLocalFile } from "../../core/download";
+import { statInput } from "../../core/inputError";
 import type { OnProgress } from "../../core/progress";
 import { recordSource } from "../../sources/recordSource";
 import { type ListLine, readListLines } from "./listFile";
-import { type ListLayout } from "./listLayout";
+import type { ListLayout } from "./listLayout";
 
 const PROGRESS_EVERY_LINES = 10_000;
 const LIST_FILE = /^[^.].*\.csv(?:\.gz|\.zip)?$/i;
@@ -110,11 +110,7 @@ export function importList(
   const load = (path: string): Promise<string> => importFile(database, path, layouts, onProgress);
   return withLocalFile(
     input,
-    (path) => {
-      const found = statSync(path, { throwIfNoEntry: false });
-      if (!found) throw new Error("there is no such file or folder");
-      return found.isDirectory() ? importFolder(path, load) : load(path);
-    },
+    async (path) => ((await statInput(path)).isDirectory() ? importFolder(path, load) : load(path)),
     { onProgress },
   );
 }

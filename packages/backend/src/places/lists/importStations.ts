@@ -1,6 +1,6 @@
 import { QueryTypes } from "sequelize";
 import { z } from "zod";
-import { counted } from "../../cli/counted";
+import { counted } from "../../core/counted";
 import { copyRows, type CopyValue } from "../../core/copyRows";
 import type { Database } from "../../core/database";
 import type { OnProgress } from "../../core/progress";

@@ -4,7 +4,7 @@ import { remember } from "../../core/remember";
 import { toHiragana } from "../../core/romanise";
 import type { IndexEntry } from "../indexEntry";
 import { soundKey } from "../keys/soundKey";
-import { mostCentral } from "../mostCentral";
+import { mostCentral } from "../../core/mostCentral";
 import { type AreaName, type Municipality, prefectureOf } from "../municipalities";
 import { areaNames } from "../query/gazetteer";
 import { PROMINENCE } from "../ranking";

@@ -1,18 +1,11 @@
 import { z } from "zod";
-import { readVariables } from "../../core/settings";
-
-function address(standard: string): z.ZodType<string, string | undefined> {
-  return z
-    .url({ protocol: /^https?$/, error: "must be an http or https address" })
-    .default(standard)
-    .transform((url) => url.replace(/\/$/, ""));
-}
+import { publisherAddress, readVariables } from "../../core/settings";
 
 /** Where the publishers keep their current files. Each can be set, for a mirror. */
 const publishers = z.object({
-  TOWNS_URL: address("https://geolonia.github.io/japanese-addresses/latest.csv"),
-  ADDRESS_REGISTRY_URL: address("https://data.address-br.digital.go.jp"),
-  STATION_DATABASE_URL: address(
+  TOWNS_URL: publisherAddress.default("https://geolonia.github.io/japanese-addresses/latest.csv"),
+  ADDRESS_REGISTRY_URL: publisherAddress.default("https://data.address-br.digital.go.jp"),
+  STATION_DATABASE_URL: publisherAddress.default(
     "https://raw.githubusercontent.com/Seo-4d696b75/station_database/main/out/main",
   ),
 });

@@ -5,7 +5,7 @@ import { romanise, toHiragana } from "../../core/romanise";
 import type { IndexEntry } from "../indexEntry";
 import { Trait } from "../keys/placeWords";
 import { numberInKana } from "../keys/soundKey";
-import { mostCentral } from "../mostCentral";
+import { mostCentral } from "../../core/mostCentral";
 import { PROMINENCE, type Prominence } from "../ranking";
 import { titleCase, type TownRow } from "./townRow";
 

@@ -1,4 +1,4 @@
-import { counted } from "../../cli/counted";
+import { counted } from "../../core/counted";
 import { type Municipality, replaceMunicipalities } from "../municipalities";
 import {
   addEntries,
@@ -7,7 +7,7 @@ import {
   removeEntries,
   vacuumIndex,
 } from "../placeIndex";
-import { type ListLayout } from "./listLayout";
+import type { ListLayout } from "./listLayout";
 import { municipalityEntries, municipalityOf } from "./municipalityEntries";
 import { addTownRow, type Town, townEntries } from "./townEntries";
 import { townRow } from "./townRow";

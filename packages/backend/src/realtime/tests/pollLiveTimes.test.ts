@@ -1,4 +1,5 @@
-import { afterAll, afterEach, beforeEach, expect, test } from "vitest";
+import { setTimeout as sleep } from "node:timers/promises";
+import { afterAll, afterEach, beforeEach, expect, test, vi } from "vitest";
 import { startDatabaseProxy } from "../../../test/databaseProxy";
 import { startPublisher } from "../../../test/publisher";
 import { createTestDatabase } from "../../../test/testDatabase";
@@ -6,6 +7,8 @@ import { openDatabase } from "../../core/database";
 import { saveFeedSource } from "../../sources/repository";
 import { pollLiveTimes } from "../pollLiveTimes";
 import { at, describeTrips, encodeMessage, loadedEdition } from "./liveFixture";
+
+vi.mock("node:timers/promises", { spy: true });
 
 const { database, url: databaseUrl, drop } = await createTestDatabase();
 const { url, files, requests, stop } = await startPublisher();
@@ -139,12 +142,13 @@ test.each([
 );
 
 test("a failing source is asked less often, and what it last said lasts while it is fresh", async () => {
+  sleep.mockClear();
   start();
   await eventually(news).toHaveLength(1);
   files.set("/bus", 500);
   await eventually(() => failures.length).toBeGreaterThanOrEqual(4);
-  const [, , third, fourth] = requests.filter(({ status }) => status === 500);
-  expect(fourth.at - third.at).toBeGreaterThan(75);
+  const waits = sleep.mock.calls.map(([ms]) => ms).filter((ms) => ms > 20);
+  expect(waits.slice(0, 3)).toEqual([40, 80, 80]);
   expect(news()).toHaveLength(1);
 });
 

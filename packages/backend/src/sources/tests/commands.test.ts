@@ -2,12 +2,8 @@ import { formatDay, japanDay } from "@sorosoro/contract";
 import { afterAll, expect, test, vi } from "vitest";
 import { gtfsDataZipPath, NO_CATALOGUES } from "../../../test/catalogueReplies";
 import { writeFeed } from "../../../test/feedFiles";
+import { runData } from "../../../test/runData";
 import { postJson, startTestServer } from "../../../test/testServer";
-import { creditCommand } from "../../cli/commands/credit";
-import { liveCommand } from "../../cli/commands/live";
-import { removeCommand } from "../../cli/commands/remove";
-import { statusCommand } from "../../cli/commands/status";
-import { syncCommand } from "../../cli/commands/sync";
 import { importFeed } from "../../feeds/importFeed";
 import { at, encodeMessage } from "../../realtime/tests/liveFixture";
 import { listSources } from "../listSources";
@@ -18,21 +14,7 @@ for (const setting of Object.entries({ ...NO_CATALOGUES, GTFS_DATA_URL: `${url}/
   vi.stubEnv(...setting);
 afterAll(() => vi.unstubAllEnvs());
 
-async function run(makeCommand, ...words) {
-  const lines = [];
-  for (const stream of ["log", "error"])
-    vi.spyOn(console, stream).mockImplementation((line) => lines.push(line));
-  try {
-    const command = makeCommand(database)
-      .exitOverride()
-      .configureOutput({ writeErr() {} });
-    await command.parseAsync(words, { from: "user" });
-    return { output: lines.join("\n"), failed: process.exitCode === 1 };
-  } finally {
-    process.exitCode = undefined;
-    vi.restoreAllMocks();
-  }
-}
+const run = (...words) => runData(database, ...words);
 
 function importByHand(runs) {
   return importFeed(database, writeFeed({ runs, trips: ["1: A 08:10, B 08:20"] }), {
@@ -43,7 +25,7 @@ function importByHand(runs) {
 test("sync closes with a table, and fails if any feed did; status then says which", async () => {
   publish("a", "b");
   files.delete(gtfsDataZipPath("b"));
-  expect(await run(syncCommand)).toEqual({
+  expect(await run("sync")).toMatchObject({
     failed: true,
     output: [
       "✓ gtfs-data/town/a aバス: added, 2026-04-01 to 2039-12-31",
@@ -53,7 +35,7 @@ test("sync closes with a table, and fails if any feed did; status then says whic
       "✗ gtfs-data/town/b bバス: failed, the server answered 404",
     ].join("\n"),
   });
-  expect((await run(statusCommand)).output.split("\n")).toEqual([
+  expect((await run("status")).output.split("\n")).toEqual([
     "feed              from        until       trips  prefecture  licence    live  name",
     "gtfs-data/town/a  2026-04-01  2039-12-31  1      28 Hyogo    CC BY 4.0  -     aバス",
     "",
@@ -63,17 +45,17 @@ test("sync closes with a table, and fails if any feed did; status then says whic
   ]);
 
   publish("a", "b");
-  expect(await run(syncCommand, "--prefecture", "28")).toMatchObject({ failed: false });
-  await expect(run(syncCommand, "--prefecture", "48")).rejects.toThrow(/1 \(Hokkaido\) to 47/);
+  expect(await run("sync", "--prefecture", "28")).toMatchObject({ failed: false });
+  await expect(run("sync", "--prefecture", "48")).rejects.toThrow(/1 \(Hokkaido\) to 47/);
 });
 
 test("status flags a feed that runs out soon, and one with no licence until it is credited", async () => {
   await importByHand(["20200101", formatDay(japanDay(Date.now()) + 10)]);
-  expect((await run(statusCommand)).output).toMatch(/! mine: runs out in \d+ days; no licence/);
+  expect((await run("status")).output).toMatch(/! mine: runs out in \d+ days; no licence/);
 
-  await run(creditCommand, "mine", "--licence", "cc-by-4.0", "--prefecture", "Osaka");
-  await run(creditCommand, "mine", "--publisher", "試験町");
-  expect((await run(statusCommand)).output).not.toContain("no licence");
+  await run("credit", "mine", "--licence", "cc-by-4.0", "--prefecture", "Osaka");
+  await run("credit", "mine", "--publisher", "試験町");
+  expect((await run("status")).output).not.toContain("no licence");
   expect(await listSources(database, "ja")).toMatchObject([
     {
       licenceUrl: "https://creativecommons.org/licenses/by/4.0/",
@@ -85,7 +67,7 @@ test("status flags a feed that runs out soon, and one with no licence until it i
 
 test("remove takes out the feeds that it knows, and fails for one that it doesn't", async () => {
   await importByHand();
-  expect(await run(removeCommand, "yours", "mine")).toEqual({
+  expect(await run("remove", "yours", "mine")).toMatchObject({
     failed: true,
     output: expect.stringMatching(/^✗ yours: no feed has this id.*\n✓ mine: removed$/),
   });
@@ -93,11 +75,11 @@ test("remove takes out the feeds that it knows, and fails for one that it doesn'
 });
 
 test.each([
-  [liveCommand, ["yours", "https://bus.example/trips"], /no feed has this id/],
-  [liveCommand, ["mine", "trips.bin"], /http or https/],
-  [liveCommand, ["mine", "--off", "--reset"], /only one/],
-  [creditCommand, ["mine", "--url", "javascript:alert(1)"], /http or https/],
-  [creditCommand, ["mine"], /Say what to record/],
+  ["live", ["yours", "https://bus.example/trips"], /no feed has this id/],
+  ["live", ["mine", "trips.bin"], /http or https/],
+  ["live", ["mine", "--off", "--reset"], /only one/],
+  ["credit", ["mine", "--url", "javascript:alert(1)"], /http or https/],
+  ["credit", ["mine"], /Say what to record/],
 ])("a mistake is named: %#", async (command, words, message) => {
   await importByHand();
   await expect(run(command, ...words)).rejects.toThrow(message);
@@ -128,12 +110,12 @@ test("a running server takes up the addresses that live sets, and drops them aga
     ]),
   );
 
-  expect((await run(liveCommand, "mine", `${url}/news?key=secret`)).output).toBe(
+  expect((await run("live", "mine", `${url}/news?key=secret`)).output).toBe(
     `mine: live times from\n  ${url}/news`,
   );
   await expect
     .poll(ride, { timeout: 20_000, interval: 200 })
     .toEqual(["08:23", [{ title: { ja: "渋滞" } }]]);
-  await run(liveCommand, "mine", "--off");
+  await run("live", "mine", "--off");
   await expect.poll(ride, { timeout: 20_000, interval: 200 }).toEqual(["08:20", undefined]);
 });

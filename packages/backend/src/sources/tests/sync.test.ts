@@ -1,4 +1,5 @@
-import { expect, test } from "vitest";
+import { setTimeout as sleep } from "node:timers/promises";
+import { expect, test, vi } from "vitest";
 import { gtfsDataZipPath, listAtGtfsData } from "../../../test/catalogueReplies";
 import { openDatabase } from "../../core/database";
 import { readDataRevision } from "../../core/dataRevision";
@@ -8,6 +9,8 @@ import { gtfsDataJp } from "../../integrations/gtfsDataJp";
 import { readLiveUrls, saveFeedSource } from "../repository";
 import { syncCatalogues } from "../sync/syncCatalogues";
 import { syncFixture, zipNamed } from "./syncFixture";
+
+vi.mock("node:timers/promises", { spy: true });
 
 const { database, databaseUrl, files, requests, url, publish, sync, loaded } = await syncFixture();
 const [A, B] = ["gtfs-data/town/a", "gtfs-data/town/b"];
@@ -145,8 +148,7 @@ test("a busy server is asked again, no sooner than its Retry-After", async () =>
     response.writeHead(429, { "retry-after": "1" }).end();
   });
   expect(await sync()).toEqual({ [A]: "added" });
-  const [first, second] = requests.filter(({ path }) => path === CURRENT);
-  expect(second.at - first.at).toBeGreaterThan(990);
+  expect(sleep).toHaveBeenLastCalledWith(1000);
 });
 
 test("no more than four files are fetched at a time", async () => {

@@ -1,3 +1,4 @@
+import { remember } from "../../core/remember";
 import { type Position, spotAt, TILE_SIZE, tileCorner, tileKeyAt } from "../network/tileGrid";
 import {
   type StreetKind,
@@ -72,8 +73,7 @@ export class TileCutter {
       pieces[pieces.length - 1].spots.push(spotAt(to.x - corner.x, to.y - corner.y));
     }
     pieces.forEach((piece, i) => {
-      const writer = this.writers.get(piece.key) ?? new TileStreetsWriter();
-      this.writers.set(piece.key, writer);
+      const writer = remember(this.writers, piece.key, () => new TileStreetsWriter());
       writer.addStreet(piece);
       if (cutAtStart && i === 0) writer.addCut(piece.spots[0]);
       if (cutAtEnd && i === pieces.length - 1) writer.addCut(piece.spots[piece.spots.length - 1]);

@@ -1,4 +1,5 @@
 import { METRES_PER_DEGREE, type Point, straightMetres } from "@sorosoro/contract";
+import { remember } from "../../core/remember";
 import type { Landmark } from "../../places/indexLandmarks";
 import { type Bounds, boundsOf, contains } from "../bounds";
 import { pointOf } from "../network/tileGrid";
@@ -48,8 +49,7 @@ function oneForEachPlace(landmarks: Landmark[]): Landmark[] {
   const namesakes = new Map<string, Landmark[]>();
   for (const landmark of landmarks.sort((a, b) => a.lat - b.lat)) {
     const key = `${landmark.category} ${landmark.names.ja}`;
-    const kept = namesakes.get(key) ?? [];
-    namesakes.set(key, kept);
+    const kept = remember(namesakes, key, (): Landmark[] => []);
     const tooFarSouth = kept.findLastIndex(
       ({ lat }) => (landmark.lat - lat) * METRES_PER_DEGREE > SAME_PLACE_M,
     );
@@ -76,8 +76,7 @@ export class LandmarkFinder {
     if (!description) return;
     const grounds: Grounds = { description, outline: [] };
     this.grounds.push(grounds);
-    for (const way of ways)
-      this.groundsOfWay.set(way, [...(this.groundsOfWay.get(way) ?? []), grounds]);
+    for (const way of ways) remember(this.groundsOfWay, way, (): Grounds[] => []).push(grounds);
   }
 
   addWay({ id, tags, nodes }: OsmWay): void {

@@ -5,7 +5,7 @@ import type { Tags } from "../osm/osmBlock";
 const READING_KEYS = ["name:ja-Hira", "name:ja_kana", "name:ja-Kana"];
 const ROMAJI_KEYS = ["name:ja-Latn", "name:ja_rm"];
 const ANY_NAME_KEY =
-  /^((alt_|official_|short_|loc_|reg_|int_|old_)?name|brand)(:(en|vi|ja([-_]\w+)?))?$/;
+  /^((alt_|official_|short_|loc_|reg_|int_|old_)?name|brand|iata)(:(en|vi|ja([-_]\w+)?))?$/;
 
 /** Mappers in Japan used to put the English after the name: 熊本城 (Kumamoto Castle). */
 const WITH_ENGLISH = /^(.*\P{ASCII}.*?) \((\p{Lu}\p{Ll}[\p{Script=Latin}\p{ASCII}]*)\)$/u;

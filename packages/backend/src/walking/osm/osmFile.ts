@@ -2,7 +2,7 @@ import { type FileHandle, open } from "node:fs/promises";
 import { promisify } from "node:util";
 import { inflate } from "node:zlib";
 import { PbfReader } from "pbf";
-import { InputError } from "../../core/inputError";
+import { InputError, statInput } from "../../core/inputError";
 import { type OsmHeader, type OsmVisitor, readHeaderBlock, visitDataBlock } from "./osmBlock";
 
 // The format and its limits: https://wiki.openstreetmap.org/wiki/PBF_Format
@@ -64,12 +64,10 @@ export async function visitOsmFile(
   visitor: OsmVisitor,
   onRead?: (bytes: number, total: number) => void,
 ): Promise<OsmHeader> {
-  const file = await open(path).catch((error: NodeJS.ErrnoException) => {
-    throw new InputError(error.code === "ENOENT" ? "there is no such file" : error.message);
-  });
+  const { size } = await statInput(path);
+  const file = await open(path);
   let position = 0;
   try {
-    const { size } = await file.stat();
     const first = await readBlock(file, position, "OSMHeader");
     const header = checkedHeader(first.block);
     for (position = first.next; position < size;) {

@@ -40,6 +40,7 @@ it.each([
     { ja: "本妙寺", kana: "ほんみょうじ", en: "Hommyoji" },
     ["ホンミョウジ"],
   ],
+  ["name=関西国際空港, iata=KIX", { ja: "関西国際空港" }, ["KIX"]],
   ["name=鶴屋, name:ja_rm=Tsuruya", { ja: "鶴屋", en: "Tsuruya" }, []],
   ["name=熊本城 (Kumamoto Castle)", { ja: "熊本城", en: "Kumamoto Castle" }, []],
   ["name=熊本大学 (薬学部)", { ja: "熊本大学 (薬学部)" }, []],

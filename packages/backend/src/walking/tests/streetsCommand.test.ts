@@ -1,9 +1,10 @@
-import { afterEach, expect, it, onTestFinished, vi } from "vitest";
+import { dirname } from "node:path";
+import { expect, it, onTestFinished } from "vitest";
 import { writeFeed } from "../../../test/feedFiles";
 import { at, writeExtract, writeOsmFile } from "../../../test/osmFiles";
+import { runData } from "../../../test/runData";
 import { createTestDatabase } from "../../../test/testDatabase";
 import { postJson, startTestServer } from "../../../test/testServer";
-import { streetsCommand } from "../../cli/commands/streets";
 import { decodePolyline } from "../../core/polyline";
 import { importFeed } from "../../feeds/importFeed";
 import { grid } from "./streetsDatabase";
@@ -36,22 +37,13 @@ const SEARCH = {
   departAt: "2026-06-18T08:00:00+09:00",
 };
 
-afterEach(() => {
-  vi.restoreAllMocks();
-  process.exitCode = undefined;
-});
-
 async function setUp() {
   const { database, drop } = await createTestDatabase();
   const server = await startTestServer(database);
   onTestFinished(() => server.stop().then(drop));
-  const printed = [];
-  for (const method of ["log", "error"])
-    vi.spyOn(console, method).mockImplementation((line) => printed.push(line));
   return {
-    printed,
     loadFeed: () => importFeed(database, writeFeed(FEED)),
-    streets: (...files) => streetsCommand(database).parseAsync(files, { from: "user" }),
+    streets: (...files) => runData(database, "streets", ...files),
     get: async (path) => (await fetch(server.url + path)).json(),
     async firstLegs() {
       const { options } = await (await postJson(`${server.url}/routes`, SEARCH)).json();
@@ -91,7 +83,7 @@ it("gives the same walks when the streets are loaded before the feed", async () 
 });
 
 it("loads the good files among bad ones, keeps landmarks current and credits OpenStreetMap", async () => {
-  const { streets, get, printed } = await setUp();
+  const { streets, get } = await setUp();
   const found = async (query) =>
     (await get(`/places?q=${query}`)).places.map(({ kind, name }) => `${kind} ${name}`);
   const older = writeExtract(
@@ -105,16 +97,16 @@ it("loads the good files among bad ones, keeps landmarks current and credits Ope
   });
   const bad = writeOsmFile("");
 
-  await streets(bad, older);
-  expect(process.exitCode).toBe(1);
+  const first = await streets(bad, older);
+  expect(first.failed).toBe(true);
   expect(await found("Riverside Hospital")).toEqual(["address 川南病院"]);
 
-  await streets(newer);
+  const second = await streets(dirname(newer));
   expect([await found("川南病院"), await found("山手小学校")]).toEqual([
     [],
     ["address 山手小学校"],
   ]);
-  expect(printed).toEqual([
+  expect([...first.output.split("\n"), second.output]).toEqual([
     `✗ ${bad}: the file is cut short: download it again`,
     `✓ ${older}: 13 streets, 1 landmark`,
     `✓ ${newer}: 13 streets, 1 landmark, as of 2026-01-10, in place of the earlier old.osm.pbf`,
