@@ -3,10 +3,9 @@ import type { Database } from "../core/database";
 import { toHiragana } from "../core/romanise";
 import { findHouses, type House } from "./findHouses";
 import type { Match } from "./findMatches";
-import { Trait } from "./keys/placeWords";
 import { groupRecords, mergeRecords, type StoredRecord } from "./mergeRecords";
 import type { Probe } from "./query/probe";
-import { AS_TYPED_BONUS, CLOSE_RANGE, HOUSE_FOUND_BONUS, SCORE_RANGE } from "./ranking";
+import { AS_TYPED_BONUS, CLOSE_RANGE, HOUSE_FOUND_BONUS, HUB_LINES, SCORE_RANGE } from "./ranking";
 
 export interface Result extends StoredRecord {
   score: number;
@@ -15,7 +14,6 @@ export interface Result extends StoredRecord {
 }
 
 const MAX_TOWNS_BEFORE_HUB = 3;
-const HUB_LINES = 4;
 
 function atHouse({ record, municipality, score }: Result, { number, lat, lon }: House): Result {
   const { ja, kana, en } = record.names;
@@ -33,20 +31,27 @@ function atHouse({ record, municipality, score }: Result, { number, lat, lon }: 
  */
 function likelyMatches(found: readonly Match[]): Match[] {
   const bestAddress = found.find(({ probe }) => probe.house);
-  return found.filter(({ score, probe }) => {
-    if (probe.partial) return score >= found[0].score - CLOSE_RANGE;
+  const bestPart = found.find(({ probe }) => probe.partial) ?? found[0];
+  return found.filter(({ score, probe, record }) => {
+    // 大通公園 is as likely to be by 大通駅 as to be a slip for 大宮公園.
+    if (probe.partial)
+      return score >= (record.sort === "town" ? found[0] : bestPart).score - CLOSE_RANGE;
     if (!probe.house || !bestAddress) return score >= found[0].score - SCORE_RANGE;
     return probe.score >= bestAddress.probe.score && score >= bestAddress.score - CLOSE_RANGE;
   });
 }
 
-function asksForHouse({ house = [], partial, traits }: Probe): boolean {
-  return partial ? (traits & Trait.town) !== 0 : house.length > 0;
+function asksForHouse({ house = [], partial }: Probe): boolean {
+  return partial === "address" || house.length > 0;
 }
 
-function resultOf(match: Match, typed: readonly string[]): Result {
+function inHiragana(text: string): string {
+  return toHiragana(text.normalize("NFKC"));
+}
+
+function resultOf(match: Match, typed: string): Result {
   const { ja, kana = ja } = match.record.names;
-  const score = match.score + (typed.includes(ja) || typed.includes(kana) ? AS_TYPED_BONUS : 0);
+  const score = match.score + ([ja, kana].map(inHiragana).includes(typed) ? AS_TYPED_BONUS : 0);
   const groups = match.namesakes ? groupRecords([match, ...match.namesakes]) : [];
   const group = groups.find((one) => one.includes(match)) ?? [match];
   const { record, municipality } = match.record.sort === "town" ? match : mergeRecords(group);
@@ -79,7 +84,7 @@ export async function rankMatches(
       numbers: probe.house ?? [],
     })),
   );
-  const typed = [query, toHiragana(query.normalize("NFKC"))];
+  const typed = inHiragana(query);
   const results = matches
     .map((match, at): Result => {
       const [result, house] = [resultOf(match, typed), houses[at]];

@@ -80,8 +80,10 @@ export const PROMINENCE = {
   hamlet: { tier: Tier.partOfTown, weight: 5 },
 } as const satisfies Record<string, Prominence>;
 
+export const HUB_LINES = 4;
+
 export function stationProminence(lineCount: number): Prominence {
   const weight = Math.round(50 + 15 * Math.log2(lineCount));
-  if (lineCount >= 4) return { tier: Tier.hub, weight };
+  if (lineCount >= HUB_LINES) return { tier: Tier.hub, weight };
   return { tier: lineCount >= 2 ? Tier.interchange : Tier.station, weight };
 }

@@ -133,4 +133,10 @@ export const PLACE_WORDS: readonly PlaceWord[] = [
   word(0, "図書館", "toshokan, library", "thu vien"),
   word(0, "動物園", "dobutsuen, zoo", "so thu, vuon thu"),
   word(0, "タワー", "tawa, tower", "thap"),
+  word(0, "博物館, 美術館", "hakubutsukan, bijutsukan, museum", "bao tang"),
+  word(0, "水族館", "suizokukan, aquarium", "thuy cung"),
+  word(0, "温泉", "onsen", "hot spring, hot springs, suoi nuoc nong"),
+  word(0, "中華街", "chukagai, chinatown", "pho tau"),
+  word(0, "湖", "ko, lake", "ho"),
+  word(0, "山", "san, zan, yama", "mt, mount, nui"),
 ];

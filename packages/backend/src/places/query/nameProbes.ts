@@ -17,6 +17,9 @@ interface Split {
 const RAILWAY =
   /^(?:.{2,12}線|.{2,20} line |jr(?:北海道|東日本|東海|西日本|四国|九州)?|(?:東京|大阪)?メトロ|.{0,6}(?:地下鉄|電鉄|鉄道|市電)|都営|都電|東急|京王|小田急|西武|東武|京成|京急|相鉄|名鉄|近鉄|阪急|阪神|京阪|南海|西鉄|(?:tokyo metro|metro|subway|toei|tokyu|keio|odakyu|seibu|tobu|keisei|keikyu|sotetsu|meitetsu|kintetsu|hankyu|hanshin|keihan|nankai|nishitetsu) )/;
 
+/** The front or an exit of a station, after its name: 大阪駅前, Sendai Station West Exit. */
+const STATION_SIDE = /(?<=.)(?:駅|えき|[ -]?eki| station)[ -]?(?:前|まえ|mae|.{1,4}口|.+ exit)$/;
+
 /** The letter after these decides how they are folded: shim-bashi, hat-chobori, med-ical. */
 const UNFINISHED: Record<string, string> = { m: "n", t: "ch", d: "j", z: "j" };
 
@@ -110,13 +113,19 @@ export function nameProbes(reading: Reading, gazetteer: Gazetteer): Probe[] {
   const split = splitPlaceWord(reading.name);
   const [exact, prefix] = lookUp([reading.name], reading, 0);
   if (split?.stem === "") {
-    const mayBeginName = !reading.area && !reading.name.includes(" ");
+    const mayBeginName = !(reading.area && split.word.trait) && !reading.name.includes(" ");
     return [exact, ...(mayBeginName ? [prefix] : []), ...sortProbes(reading, split.word)];
   }
 
   const probes = [exact, prefix, ...(split ? translatedProbes(reading, split, gazetteer) : [])];
   if (reading.asAddress) {
     probes.push({ ...exact, traits: Trait.town, score: exact.score + WRITTEN_AS_ADDRESS_BONUS });
+  }
+  if (STATION_SIDE.test(reading.name)) {
+    const atStation = { ...reading, doubt: reading.doubt + DOUBT.ignoredText };
+    probes.push(
+      lookUp([reading.name.replace(STATION_SIDE, "")], atStation, Trait.station | Trait.whole)[0],
+    );
   }
   const station = split?.word.trait === Trait.station ? split.stem : reading.name;
   if (RAILWAY.test(station)) {

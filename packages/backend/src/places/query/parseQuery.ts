@@ -18,6 +18,7 @@ interface ParsedQuery {
 }
 
 const MAX_SHORTENINGS = 12;
+const MAX_LEADING_WORDS = 3;
 /** For each cut, so that more of the query outweighs a more prominent place. */
 const SHORTENING_COST = 100;
 
@@ -39,9 +40,12 @@ function misspeltAddressProbes(reading: AddressReading): Probe[] {
   return addressProbes({ ...reading, doubt }, misspellings);
 }
 
-/** 新宿駅東口 gives 新宿駅, and an address in a hamlet or chōme that isn't listed gives its town. */
-function shortenedProbes(reading: Reading | AddressReading): Probe[] {
-  const { name, area } = reading;
+/** 熊本城ホール gives 熊本城, and an address that isn't listed gives its town or municipality. */
+function shortenedProbes(reading: Reading | AddressReading, gazetteer: Gazetteer): Probe[] {
+  const { area } = reading;
+  // No part of "đại học" in "đại học Osaka" is a name.
+  const stem = splitPlaceWord(reading.name)?.stem;
+  const name = stem !== undefined && reading.name.endsWith(stem) ? stem : reading.name;
   const isAddress = "numbers" in reading;
   const isBreak = (cut: number): boolean =>
     name[cut - 1] === " " ||
@@ -52,15 +56,33 @@ function shortenedProbes(reading: Reading | AddressReading): Probe[] {
     keys: nameKeys(front),
     prefix: false,
     area,
-    traits: isAddress ? Trait.town | Trait.whole : Trait.whole,
+    traits:
+      isAddress && !gazetteer.areaNamed(front)?.marked ? Trait.town | Trait.whole : Trait.whole,
     score: MATCH_SCORE.partial - SHORTENING_COST * (fronts.length - at),
-    partial: true,
+    partial: isAddress ? "address" : "name",
   }));
+}
+
+/** "The Kyoto station" and "cửa tây ga Yokohama" end in a name, with the word for its sort. */
+function laterWordProbes(text: string, gazetteer: Gazetteer): Probe[] {
+  const words = text.split(" ");
+  return words
+    .map((_, at) => words.slice(at).join(" "))
+    .slice(1, 1 + MAX_LEADING_WORDS)
+    .flatMap((name, at) => {
+      if (!splitPlaceWord(name)?.stem) return [];
+      const doubt = MATCH_SCORE.exact - MATCH_SCORE.partial + SHORTENING_COST * at;
+      return nameProbes({ name, doubt }, gazetteer);
+    })
+    .filter(({ prefix }) => !prefix)
+    .map((probe) => ({ ...probe, partial: "name" }));
 }
 
 /** Near a boundary, the rider and the index may well put a place in different municipalities. */
 function widenedProbes({ name, area }: Reading, gazetteer: Gazetteer): Probe[] {
-  if (!area) return [];
+  const split = splitPlaceWord(name);
+  // A city's airport is often outside it, but another town's hall or hospital is not its own.
+  if (!area || (split?.stem === "" && split.word.trait !== Trait.airport)) return [];
   const wider = {
     name,
     area: gazetteer.around(area),
@@ -108,7 +130,10 @@ export function parseQuery(query: string, areas: Gazetteer): ParsedQuery {
     inPart: () =>
       worthSending([
         ...likeliest.flatMap((reading) => widenedProbes(reading, gazetteer)),
-        ...[...placedAddresses, ...likeliest].flatMap(shortenedProbes),
+        ...[...placedAddresses, ...likeliest].flatMap((reading) =>
+          shortenedProbes(reading, gazetteer),
+        ),
+        ...laterWordProbes(text, gazetteer),
       ]),
   };
 }

@@ -15,6 +15,6 @@ export interface Probe extends Spellings {
   score: number;
   /** The numbers left over after the town or chōme: block, house and perhaps a room. */
   house?: number[];
-  /** The end of the name was dropped, and with it an address's numbers. */
-  partial?: boolean;
+  /** Only part of the query is looked for. An address has then lost its numbers. */
+  partial?: "name" | "address";
 }

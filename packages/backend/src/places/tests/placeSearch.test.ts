@@ -111,6 +111,14 @@ describe("a station", () => {
     上熊本駅: "Kami-Kumamoto | kami kumamoto",
     熊本駅: "JR熊本駅 | Kumamoto Station | Ga JR Kumamoto",
     津駅: "津駅 | Tsu",
+    江ノ島駅: "江の島",
+    富士山駅: "Mt. Fuji | núi Fuji",
+    新宿駅:
+      "新宿駅前 | しんじゅくえきまえ | the Shinjuku station | cửa tây ga Shinjuku | bến xe Shinjuku",
+  });
+
+  it("follows the stop that is named after its front", async () => {
+    expect((await search("渋谷駅前")).map(inBrief)).toEqual(["stop 渋谷駅前", "渋谷駅"]);
   });
 });
 
@@ -167,6 +175,7 @@ describe("an address", () => {
     青山一丁目: "弘前市青山1 | Aoyama 1-chome, Hirosaki",
     宇土市: "宇土市 | Uto City | thành phố Uto",
     中央区: "熊本市中央区",
+    "about 宇土市": "熊本県宇土市新開町12",
   });
 });
 
@@ -178,6 +187,14 @@ describe("a slip", () => {
     "stop 東京ビッグサイト": "tokyo big sihgt",
     "about 西新宿二丁目": "2-8-1 Nishi-Shinjiku, Shinjuku-ku",
     麹町駅: "麹町 新宿区",
+  });
+
+  it("doesn't hide the station that begins the query", async () => {
+    expect((await search("大通公園")).map(inBrief)).toEqual(["大宮公園駅", "大通駅"]);
+  });
+
+  it("never gives another town's hall for one that isn't known", async () => {
+    expect((await search("tòa thị chính Mashiki")).map(inBrief)).toEqual(["益城町"]);
   });
 
   it.each(["qqqqqq", "鰯鰹鯖", "%%", "__", "'; --", "\0\0", "\ud800\ud800"])(
