@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, type Ref, useState } from "react";
+// oxlint-disable-next-line no-restricted-imports -- This is its one wrapper.
 import { TextInput, type TextInputProps, View } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { themedStyles } from "@/theme/themedStyles";

@@ -1,5 +1,6 @@
 import type { Language } from "@sorosoro/contract";
 import { createContext, type ReactNode, use } from "react";
+// oxlint-disable-next-line no-restricted-imports -- This is its one wrapper.
 import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
 import { i18n } from "@/i18n/i18n";
 import { useTheme } from "@/theme/ThemeProvider";

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import {
+  // oxlint-disable-next-line no-restricted-imports -- This is its one wrapper.
   Pressable,
   type PressableProps,
   type StyleProp,

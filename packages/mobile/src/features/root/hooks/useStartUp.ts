@@ -1,5 +1,6 @@
 import { useLocales } from "expo-localization";
 import { useEffect, useLayoutEffect, useState } from "react";
+// oxlint-disable-next-line no-restricted-imports -- Start-up loads every store that is kept.
 import { useTracking } from "@/features/trip/store/tripStore";
 import { chooseLanguage } from "@/i18n/chooseLanguage";
 import { i18n } from "@/i18n/i18n";
