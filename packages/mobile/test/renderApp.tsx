@@ -60,7 +60,10 @@ export async function passTime(ms: number) {
 
 /** Leaves the app, lets something happen that it is not told of, and comes back. */
 export async function awayFromApp(meanwhile: () => void) {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, each]) => each);
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = results.flatMap(({ type, value }, index) =>
+    type === "return" && jest.mocked(value.remove).mock.calls.length === 0 ? [calls[index][1]] : [],
+  );
   act(() => listeners.forEach((report) => report("background")));
   meanwhile();
   act(() => listeners.forEach((report) => report("active")));

@@ -31,3 +31,8 @@ test("a refreshed trip comes back whole from storage", () => {
   expect(trip.checkedAt).toBe(at("8:01"));
   expect(trackedTripSchema.parse(JSON.parse(JSON.stringify(trip)))).toEqual(trip);
 });
+
+test("tracking a trip makes its old live times no newer", () => {
+  const chosen = { option, origin: HOME, destination: MARKET, checkedAt: at("7:50") };
+  expect(newTrip(chosen, 80, at("8:00")).checkedAt).toBe(at("7:50"));
+});

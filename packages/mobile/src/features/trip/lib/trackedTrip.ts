@@ -37,6 +37,8 @@ export type TrackedTrip = z.infer<typeof trackedTripSchema>;
 
 export interface ChosenOption extends Omit<Search, "time"> {
   option: RouteOption;
+  /** When its times were last known to be current, if not just now. */
+  checkedAt?: Instant;
 }
 
 /**
@@ -44,7 +46,7 @@ export interface ChosenOption extends Omit<Search, "time"> {
  * walk from or to "Current location" loses that end and its path.
  */
 export function newTrip(
-  { option, origin, destination, onward }: ChosenOption,
+  { option, origin, destination, onward, checkedAt }: ChosenOption,
   walkSpeedMpm: number,
   now: Instant,
 ): TrackedTrip {
@@ -68,7 +70,7 @@ export function newTrip(
     walkSpeedMpm,
     trackedAt: now,
     statuses: [],
-    checkedAt: now,
+    checkedAt: checkedAt ?? now,
   };
 }
 
