@@ -6,7 +6,7 @@ dayjs.extend(utc);
 
 // Japan has no summer time, so a fixed offset is exact. dayjs's timezone plugin goes through
 // `toLocaleString`, which is reported to give wrong results on Hermes.
-export const JAPAN_OFFSET_MIN = 540;
+const JAPAN_OFFSET_MIN = 540;
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;

@@ -9,7 +9,7 @@ const APPROXIMATE_M = 100;
 
 export type LocationProblem = "denied" | "off" | "noFix";
 
-export class LocationError extends Error {
+export class NoPositionError extends Error {
   constructor(readonly problem: LocationProblem) {
     super(`No position: ${problem}`);
   }
@@ -22,7 +22,7 @@ export interface Located {
 
 function freshPosition(locator: Locator): Promise<Position> {
   return new Promise((resolve, reject) => {
-    const giveUp = (): void => reject(new LocationError("noFix"));
+    const giveUp = (): void => reject(new NoPositionError("noFix"));
     const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
     void locator
       .position()
@@ -31,13 +31,13 @@ function freshPosition(locator: Locator): Promise<Position> {
   });
 }
 
-/** Where one end of a search is right now. Throws a `LocationError` if the device can't say. */
+/** Where one end of a search is right now. Throws a `NoPositionError` if the device can't say. */
 export async function locate(endpoint: Endpoint, locator: Locator): Promise<Located> {
   if (!isCurrentLocation(endpoint)) {
     return { point: { lat: endpoint.lat, lon: endpoint.lon }, approximate: false };
   }
   const access = await locator.requestAccess();
-  if (access === "denied" || access === "off") throw new LocationError(access);
+  if (access === "denied" || access === "off") throw new NoPositionError(access);
   const { accuracyM, ...point } = await freshPosition(locator);
   return { point, approximate: access === "approximate" || (accuracyM ?? 0) > APPROXIMATE_M };
 }

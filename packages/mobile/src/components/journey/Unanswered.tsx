@@ -7,7 +7,7 @@ import { LocationNotice } from "@/components/location/LocationNotice";
 import { Button } from "@/components/ui/button/Button";
 import { Notice } from "@/components/ui/notice/Notice";
 import { Spinner } from "@/components/ui/spinner/Spinner";
-import { LocationError } from "@/lib/locate";
+import { NoPositionError } from "@/lib/locate";
 
 interface Props {
   /** Null while the request is under way. */
@@ -21,7 +21,7 @@ interface Props {
 export function Unanswered({ error, words, onRetry }: Props): ReactNode {
   const { t } = useTranslation(["results", "common"]);
   if (!error) return <Spinner label={words?.waiting ?? t("searching")} />;
-  if (error instanceof LocationError) {
+  if (error instanceof NoPositionError) {
     return <LocationNotice problem={error.problem} onRetry={onRetry} />;
   }
   const notice = isOffline(error)

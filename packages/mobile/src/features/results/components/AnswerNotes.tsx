@@ -13,7 +13,7 @@ import { clockTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import { wholeWalkWords } from "@/lib/journey/legWords";
 import type { Answer, Search } from "@/lib/journey/search";
-import { LocationError } from "@/lib/locate";
+import { NoPositionError } from "@/lib/locate";
 
 interface Props {
   search: Search;
@@ -32,7 +32,7 @@ export function AnswerNotes({ search, answer, error, onRetry }: Props): ReactNod
   const { walk, options } = answer.reply;
 
   const failure =
-    error instanceof LocationError
+    error instanceof NoPositionError
       ? t(`common:location.${error.problem}.title`)
       : t(isOffline(error) ? "common:offline" : "common:searchFailed");
 

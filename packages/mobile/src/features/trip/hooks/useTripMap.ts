@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { LEAVE_NOW } from "@/lib/journey/searchTime";
-import { locate, LocationError, type LocationProblem } from "@/lib/locate";
+import { locate, NoPositionError, type LocationProblem } from "@/lib/locate";
 import { useServices } from "@/services/services";
 import { type Journey, showJourney } from "@/store/journeyStore";
 import type { TrackedTrip } from "../lib/trackedTrip";
@@ -37,6 +37,6 @@ export function useTripMap(trip: TrackedTrip): TripMap {
     // A callback given here is dropped if the rider has left the screen in the meantime.
     open: () => mutate(undefined, { onSuccess: (journey) => showJourney("/map", journey) }),
     isLocating: isPending,
-    problem: error instanceof LocationError ? error.problem : undefined,
+    problem: error instanceof NoPositionError ? error.problem : undefined,
   };
 }
