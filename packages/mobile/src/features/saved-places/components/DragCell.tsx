@@ -19,7 +19,7 @@ export function DragCell({
     if (!drag) return 0;
     if (index === drag.from) return draggedBy(drag);
     const to = dropIndex(drag.heights, drag.from, draggedBy(drag));
-    return makesWay(index, drag.from, to) * drag.heights[drag.from];
+    return makesWay(index, drag.from, to) * (drag.heights[drag.from] ?? 0);
   });
   // On the drop the list itself puts each row in its new place, so nothing slides then.
   const slides = from !== undefined && from !== index && !reducedMotion;

@@ -9,12 +9,11 @@ import { changeDrag, draggedBy, useDrag } from "../store/dragStore";
 
 interface Props {
   index: number;
-  measureRows: () => number[];
   onDrop: (index: number) => void;
 }
 
 /** Hidden from the screen reader, which has "Move up" and "Move down". */
-export function DragHandle({ index, measureRows, onDrop }: Props): ReactNode {
+export function DragHandle({ index, onDrop }: Props): ReactNode {
   const pan = Gesture.Pan()
     .runOnJS(true)
     // Less than the list needs to start scrolling, so that the handle wins.
@@ -22,7 +21,7 @@ export function DragHandle({ index, measureRows, onDrop }: Props): ReactNode {
     .onStart(({ absoluteY: fingerY, translationY }) => {
       const startY = fingerY - translationY;
       useDrag.setState({
-        drag: { from: index, heights: measureRows(), startY, fingerY, scrolled: 0 },
+        drag: { from: index, heights: [], startY, fingerY, scrolled: 0 },
       });
     })
     .onUpdate(({ absoluteY }) => changeDrag({ fingerY: absoluteY }))

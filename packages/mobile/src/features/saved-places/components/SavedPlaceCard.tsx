@@ -24,7 +24,6 @@ interface Props {
   total: number;
   /** Shows the buttons. */
   open: boolean;
-  measureRows: () => number[];
   onToggle: () => void;
   onRename: () => void;
   onMove: (order: number) => void;
@@ -35,7 +34,6 @@ export function SavedPlaceCard({
   saved: { label, place, order },
   total,
   open,
-  measureRows,
   onToggle,
   onRename,
   onMove,
@@ -71,9 +69,7 @@ export function SavedPlaceCard({
           actions.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
         onPress={onToggle}
-        actions={
-          total > 1 && <DragHandle index={order} measureRows={measureRows} onDrop={onMove} />
-        }
+        actions={total > 1 && <DragHandle index={order} onDrop={onMove} />}
       />
       {open && (
         <View style={[styles.actions, !stacked && styles.row]}>

@@ -10,7 +10,7 @@ import { AccessibilityInfo } from "react-native";
 import { Button } from "@/components/ui/button/Button";
 import { Note } from "@/components/ui/note/Note";
 import { Notice } from "@/components/ui/notice/Notice";
-import { ListScreen, ROW_GAP } from "@/components/ui/screen/ListScreen";
+import { ListScreen } from "@/components/ui/screen/ListScreen";
 import { Text } from "@/components/ui/text/Text";
 import {
   deleteSavedPlace,
@@ -18,7 +18,7 @@ import {
   type SavedPlace,
   useSavedPlaces,
 } from "@/store/savedPlacesStore";
-import { useEdgeScroll } from "../hooks/useEdgeScroll";
+import { useDragInList } from "../hooks/useDragInList";
 import { DragCell } from "./DragCell";
 import { LabelSheet } from "./LabelSheet";
 import { SavedPlaceCard } from "./SavedPlaceCard";
@@ -34,15 +34,7 @@ export function SavedPlacesView(): ReactNode {
   const [renaming, setRenaming] = useState<Place>();
   // Latest first. Undo has no time limit: it lasts until the rider leaves the screen.
   const [deleted, setDeleted] = useState<SavedPlace[]>([]);
-  useEdgeScroll(list);
-
-  function measureRows(): number[] {
-    // The list counts the gap as part of every row but the last.
-    return places.map(
-      ({ order }) =>
-        (list.current?.getLayout(order)?.height ?? 0) + (order === places.length - 1 ? ROW_GAP : 0),
-    );
-  }
+  useDragInList(list, places.length);
 
   function move(saved: SavedPlace, order: number): void {
     putSavedPlaceAt(saved, order);
@@ -78,7 +70,6 @@ export function SavedPlacesView(): ReactNode {
               saved={saved}
               total={places.length}
               open={saved.id === openId}
-              measureRows={measureRows}
               onToggle={() => setOpenId(saved.id === openId ? undefined : saved.id)}
               onRename={() => setRenaming(saved.place)}
               onMove={(order) => move(saved, order)}
