@@ -1,4 +1,4 @@
-import { storedState } from "@/storage/storedState";
+import { storedState } from "@/store/storedState";
 import { type Controls, controlsSchema } from "./controlsSchema";
 
 /** What the stand-ins do. Stored, so that a reload keeps the scene. */

@@ -10,7 +10,7 @@ import { z } from "zod";
 import type { Notifications } from "@/services/notifications/notifications";
 import type { TripActivityModule } from "@/services/trip-display/liveActivityDisplay";
 import type { TripCard } from "@/services/trip-display/tripDisplay";
-import { storedState } from "@/storage/storedState";
+import { storedState } from "@/store/storedState";
 import { useControls } from "../controls";
 import type { HeldBySystem } from "./heldBySystem";
 

@@ -9,7 +9,7 @@ const TIMEOUT_MS = 20_000;
 const stampedSchema = z.object({ serverTime: dateTimeSchema });
 
 /** Carries nothing of the request, which may hold the rider's position. */
-class ApiError extends Error {
+class FailedRequest extends Error {
   constructor(readonly kind: "offline" | "failed") {
     super(`The request did not succeed: ${kind}`);
   }
@@ -17,7 +17,7 @@ class ApiError extends Error {
 
 /** Tells "No connection" from a timeout, a 4xx or 5xx status and a malformed reply. */
 export function isOffline(error: unknown): boolean {
-  return error instanceof ApiError && error.kind === "offline";
+  return error instanceof FailedRequest && error.kind === "offline";
 }
 
 export function createApiClient(baseURL: string): AxiosInstance {
@@ -30,7 +30,7 @@ export async function callApi<Reply>(
   { signal, ...request }: Omit<AxiosRequestConfig, "signal"> & { signal?: AbortSignal },
   replySchema: z.ZodType<Reply>,
 ): Promise<Reply> {
-  if (!onlineManager.isOnline()) throw new ApiError("offline");
+  if (!onlineManager.isOnline()) throw new FailedRequest("offline");
 
   // axios's own timeout doesn't cover every stalled connection.
   const deadline = new AbortController();
@@ -46,7 +46,7 @@ export async function callApi<Reply>(
     if (serverTime) correctClock(Date.parse(serverTime), sent, Date.now());
     return replySchema.parse(data);
   } catch {
-    throw new ApiError(onlineManager.isOnline() ? "failed" : "offline");
+    throw new FailedRequest(onlineManager.isOnline() ? "failed" : "offline");
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener("abort", abort);

@@ -16,7 +16,7 @@ export function useLocationAccess(): Access {
   const { data: access, refetch } = useQuery({
     queryKey: ["locationAccess"],
     queryFn: () => locator.access(),
-    refetchOnWindowFocus: true,
+    refetchOnWindowFocus: "always",
   });
   return {
     access,

@@ -1,6 +1,6 @@
 import type { Instant } from "@sorosoro/contract";
 import { z } from "zod";
-import { storedState } from "@/storage/storedState";
+import { storedState } from "./storedState";
 
 /** The server writes whole seconds, so its true time is up to this much later. */
 const STAMP_PRECISION_MS = 1000;

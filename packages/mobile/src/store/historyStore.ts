@@ -1,7 +1,7 @@
 import { dateTimeSchema, formatInstant } from "@sorosoro/contract";
 import { z } from "zod";
 import { type Endpoint, endpointSchema } from "@/lib/endpoint";
-import { soundRecords, storedState } from "@/storage/storedState";
+import { soundRecords, storedState } from "./storedState";
 import { now } from "./clockStore";
 
 const MAX_RECENT_SEARCHES = 10;

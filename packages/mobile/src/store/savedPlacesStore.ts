@@ -1,6 +1,6 @@
 import { dateTimeSchema, formatInstant, type Place, placeSchema } from "@sorosoro/contract";
 import { z } from "zod";
-import { soundRecords, storedState } from "@/storage/storedState";
+import { soundRecords, storedState } from "./storedState";
 import { now } from "./clockStore";
 
 const savedPlaceSchema = z.object({

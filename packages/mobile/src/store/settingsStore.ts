@@ -1,6 +1,6 @@
 import { languageSchema, MARGIN_MIN, WALK_SPEEDS_MPM } from "@sorosoro/contract";
 import { z } from "zod";
-import { storedState } from "@/storage/storedState";
+import { storedState } from "./storedState";
 
 const settingsSchema = z.object({
   walkSpeedMpm: z.enum(WALK_SPEEDS_MPM).catch(WALK_SPEEDS_MPM.normal),

@@ -6,7 +6,7 @@ import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/icon-button/IconButton";
 import { Note } from "@/components/ui/note/Note";
-import { useFailedSaves } from "@/storage/storedState";
+import { useFailedSaves } from "@/store/storedState";
 import { themedStyles } from "@/theme/themedStyles";
 import { SPACE } from "@/theme/tokens";
 

@@ -1,6 +1,6 @@
 import type { TripStatusReply } from "@sorosoro/contract";
 import { z } from "zod";
-import { storedState } from "@/storage/storedState";
+import { storedState } from "@/store/storedState";
 import { now } from "@/store/clockStore";
 import { useSettings } from "@/store/settingsStore";
 import {
