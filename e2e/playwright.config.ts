@@ -36,7 +36,8 @@ export default defineConfig({
   globalSetup: "./harness/serveApp.ts",
   outputDir: path.join(OUTPUT_DIR, "results"),
   fullyParallel: true,
-  workers: 2,
+  // One more than two cores can run, since a test spends part of its time waiting for frames.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 120_000,
@@ -50,6 +51,9 @@ export default defineConfig({
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
       args: [
         `--disable-features=${DISABLED_FEATURES.join()}`,
+        // A page lives for seconds: too short for the optimising compiler to earn its cost.
+        "--js-flags=--no-turbofan --single-threaded-gc --min-semi-space-size=64",
+        "--disable-gpu",
         "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
       ],
     },

@@ -71,11 +71,12 @@ export async function sweep(page: Page, name: string) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   await page.setViewportSize(SMALLEST_PHONE);
 
+  const schemes: ("light" | "dark")[] = ["light", "dark"];
   for (const textScale of [1, LARGEST_TEXT]) {
-    for (const colorScheme of ["light", "dark"] as const) {
-      await page.emulateMedia({ colorScheme });
-      for (const language of languageSchema.options) {
-        await show(page, language, textScale);
+    for (const language of languageSchema.options) {
+      await show(page, language, textScale);
+      for (const colorScheme of schemes) {
+        await page.emulateMedia({ colorScheme });
         await settle(page);
         const label = [name, language, colorScheme, textScale === 1 ? "normal" : "large"].join("-");
         const faults = [
@@ -85,6 +86,8 @@ export async function sweep(page: Page, name: string) {
         expect.soft(faults, label).toEqual([]);
         if (process.env.E2E_SCREENSHOTS) await saveScreenshot(page, label);
       }
+      // The next language starts in the scheme that this one ended in, which saves a redraw.
+      schemes.reverse();
     }
   }
 
