@@ -102,7 +102,7 @@ export function publicAddressList(url: string, coveredElsewhere: string[]): Cata
       const listed = await readRows(url, REQUIRED_COLUMNS, options);
       // The file that the list is made from has the prefectures. Without it, stops tell them.
       const origin = new URL("GTFS_fixedURL.csv", url).href;
-      const placed = await readRows(origin, [], options).catch(() => []);
+      const placed = await readRows(origin, [], options).catch((): Row[] => []);
       const prefcodes = new Map(placed.map((row) => [row.fixed_current_url, row.prefcode]));
       const rows = listed
         .filter((row) => !coveredElsewhere.some((start) => row.url?.startsWith(`${start}/`)))

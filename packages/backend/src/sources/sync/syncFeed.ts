@@ -55,6 +55,10 @@ function isElsewhere(context: SyncContext, { prefecture }: FeedProgress): boolea
   return !!context.prefecture && !!prefecture && prefecture !== context.prefecture;
 }
 
+function firstDaysOf({ firstDays }: FeedProgress, files: FetchedFile[]): Day[] {
+  return files.flatMap(({ editionId }) => firstDays.get(editionId) ?? []);
+}
+
 async function sha256Of(path: string): Promise<string> {
   const hash = createHash("sha256");
   await pipeline(createReadStream(path), hash);
@@ -75,8 +79,7 @@ async function importFile(
   // A next file that begins no later than the current one can't be told from it by date. It is
   // loaded once its publisher makes it the current one.
   const { firstDay } = content.edition;
-  const earlierFiles = feed.files.flatMap(({ editionId }) => feed.firstDays.get(editionId) ?? []);
-  if (earlierFiles.some((day) => day >= firstDay)) return undefined;
+  if (firstDaysOf(feed, feed.files).some((day) => day >= firstDay)) return undefined;
 
   const stored = await storeEdition(context.database, content, { feedId: feed.feedId });
   if (stored.outcome !== "unchanged") feed.imports.push({ ...stored, ...content.omissions });
@@ -138,18 +141,24 @@ async function syncFile(
   }
 }
 
-/** Editions that the publisher has taken back, and that would be used in the current one's place. */
+/**
+ * Editions that the publisher no longer offers, and that would be used in the current one's place.
+ * One that begins after all that were synced was imported by hand, and stays.
+ */
 function withdrawnEditions(
   feed: FeedProgress,
   before: FetchedFile[],
   current?: ListedFile,
 ): number[] {
-  const currentFile = feed.files.find(({ url }) => url === current?.url);
-  const currentDay = feed.firstDays.get(currentFile?.editionId) ?? Infinity;
-  return before
-    .flatMap(({ editionId }) => editionId ?? [])
-    .filter((id) => !feed.files.some(({ editionId }) => editionId === id))
-    .filter((id) => (feed.firstDays.get(id) as Day) > currentDay);
+  const [currentDay = Infinity] = firstDaysOf(
+    feed,
+    feed.files.filter(({ url }) => url === current?.url),
+  );
+  const lastSynced = Math.max(...firstDaysOf(feed, before));
+  const offered = firstDaysOf(feed, feed.files);
+  return [...feed.firstDays]
+    .filter(([, day]) => currentDay < day && day <= lastSynced && !offered.includes(day))
+    .flatMap(([id]) => id ?? []);
 }
 
 function outcomeOf(

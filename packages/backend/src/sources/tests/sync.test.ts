@@ -83,6 +83,15 @@ test("a publisher's return to an earlier edition takes the later one out", async
   expect(await loaded()).toEqual({ [A]: ["2026-04-01"] });
 });
 
+test("a current file that begins before every stored edition brings none of them back", async () => {
+  for (const from of ["20260401", "20380401", "20260101"]) {
+    listAtGtfsData(files, [{ feed_id: "a", file_uid: from }]);
+    files.set(CURRENT, zipNamed("a", { from }));
+    await sync();
+  }
+  expect(await loaded()).toEqual({ [A]: ["2026-01-01"] });
+});
+
 test("a next file with the current one's dates waits until it is made current", async () => {
   publish("a");
   files.set(NEXT, zipNamed("a", { leaves: "07:00" }));
@@ -124,14 +133,15 @@ test.each([
   ["never sent", () => {}, /silent/],
 ])(
   "a file that is %s leaves the old edition, stops no other, and is tried again",
-  async (_, file, reason) => {
+  async (how, file, reason) => {
     publish("a");
     await sync();
     publish("a", "b");
     listAtGtfsData(files, [{ feed_id: "a", file_uid: "second" }, { feed_id: "b" }]);
     files.set(CURRENT, file);
 
-    const outcomes = await sync({ download: { retries: 0, timeoutMs: 2000 } });
+    const timeoutMs = how === "never sent" ? 3000 : undefined;
+    const outcomes = await sync({ download: { retries: 0, timeoutMs } });
     expect(outcomes).toEqual({ [A]: expect.stringMatching(/^failed/), [B]: "added" });
     expect(outcomes[A]).toMatch(reason);
     expect(await departures()).toEqual([8, 8]);
@@ -155,17 +165,21 @@ test("no more than four files are fetched at a time", async () => {
   const names = [..."abcdefgh"];
   publish(...names);
   let [open, most] = [0, 0];
+  const waiting = [];
   for (const name of names) {
     files.set(gtfsDataZipPath(name), (_, response) => {
       most = Math.max(most, ++open);
-      setTimeout(() => {
-        open--;
-        response.end(zipNamed(name));
-      }, 100);
+      waiting.push(() => response.end(zipNamed(name)));
+      if (most >= 4) for (const answer of waiting.splice(0)) answer();
+    });
+    // A feed's last request.
+    files.set(gtfsDataZipPath(name, "next"), (_, response) => {
+      open--;
+      response.writeHead(404).end();
     });
   }
   expect(Object.keys(await sync())).toHaveLength(8);
-  expect(most).toBeLessThanOrEqual(4);
+  expect(most).toBe(4);
 });
 
 test("of two syncs at once, one does the work and the other finds it done", async () => {
