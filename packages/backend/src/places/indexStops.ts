@@ -1,6 +1,7 @@
 import type { Transaction } from "sequelize";
 import type { Database } from "../core/database";
 import { remember } from "../core/remember";
+import { romanise } from "../core/romanise";
 import type { Edition, Line, Pole } from "../feeds/edition";
 import { isSameStop, stopNameKey } from "../stops/sameStop";
 import type { IndexEntry } from "./indexEntry";
@@ -41,8 +42,11 @@ function entryOf({ mode, poles, lines }: NamedStop, feedId: string, edition: Edi
   const central = mostCentral(poles);
   const stopId = `${feedId}:${central.id}`;
   // A feed may translate only some of a stop's poles.
+  const translated = [central, ...poles].filter(
+    ({ names }) => names.en && names.en !== romanise(names.kana ?? ""),
+  );
   const known = (script: "kana" | "en" | "vi"): string | undefined =>
-    [central, ...poles].find((pole) => pole.names[script])?.names[script];
+    [...translated, central, ...poles].find((pole) => pole.names[script])?.names[script];
   const names = { ja: central.names.ja, kana: known("kana"), en: known("en"), vi: known("vi") };
   const operators = [
     ...new Set(Array.from(lines, ({ operator }) => edition.operators[operator].names)),

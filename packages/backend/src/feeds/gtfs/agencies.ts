@@ -1,4 +1,5 @@
 import { InputError, quote } from "../../core/inputError";
+import { completeNames } from "../../core/romanise";
 import type { Operator } from "../edition";
 import type { FeedTables } from "./feedTables";
 import { readRecords, type Records } from "./records";
@@ -25,7 +26,7 @@ export async function readAgencies(
       const names = translate(row.requiredText("agency_name"), "agency.agency_name", id);
       const phone = row.text("agency_phone").normalize("NFKC");
       return {
-        operator: { id: id || names.ja, names, ...(phone && { phone }) },
+        operator: { id: id || names.ja, names: completeNames(names), ...(phone && { phone }) },
         url: row.text("agency_url"),
       };
     },

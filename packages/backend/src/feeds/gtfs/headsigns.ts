@@ -1,5 +1,6 @@
 import type { Names } from "@sorosoro/contract";
 import { remember } from "../../core/remember";
+import { completeNames } from "../../core/romanise";
 import type { Translate } from "./translations";
 import type { TripGroup } from "./tripGroups";
 
@@ -14,10 +15,10 @@ function placeOf({ ja }: Names): string {
 /** Many feeds translate few headsigns or none, but most name a place that they do translate. */
 function borrowTranslation(sign: Names, translated: Names[]): Names {
   const same = translated.findLast(({ ja }) => ja === sign.ja);
-  if (same) return { ...same, ...sign };
+  if (same) return completeNames({ ...same, ...sign });
   const place = placeOf(sign);
   const { en, vi } = translated.findLast((names) => names.en && placeOf(names) === place) ?? sign;
-  return { ...(en && { en }), ...(vi && { vi }), ...sign };
+  return completeNames({ ...(en && { en }), ...(vi && { vi }), ...sign });
 }
 
 export function headsignsWith(translate: Translate): HeadsignsOf {

@@ -1,4 +1,5 @@
 import type { Names } from "@sorosoro/contract";
+import { completeNames } from "../../core/romanise";
 import type { Line } from "../edition";
 import { type Agency, agencyOf } from "./agencies";
 import type { FeedTables } from "./feedTables";
@@ -54,7 +55,7 @@ export async function readRoutes(
           field("route_long_name"),
           field("jp_parent_route_id"),
         ) ?? row.refuse("route_short_name and route_long_name are both empty");
-      return { id, mode, routeType, names, agency: agencyOf(row, agencies) };
+      return { id, mode, routeType, names: completeNames(names), agency: agencyOf(row, agencies) };
     },
   );
   checkLimit("routes", routes.byId.size, "routes.txt");

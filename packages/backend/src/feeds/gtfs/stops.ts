@@ -1,4 +1,5 @@
 import type { Names } from "@sorosoro/contract";
+import { completeNames } from "../../core/romanise";
 import type { Pole } from "../edition";
 import { bayIn, bayOfPlatformCode } from "./bay";
 import type { FeedTables } from "./feedTables";
@@ -65,6 +66,7 @@ export async function readStops(
   for (const location of stops.values().filter(isPole)) {
     const parent = stops.get(location.pole.parentId ?? "");
     if (parent) takeFromParent(location, parent);
+    location.pole.names = completeNames(location.pole.names);
   }
   return stops;
 }

@@ -1,9 +1,9 @@
 import type { Names } from "@sorosoro/contract";
 import { remember } from "../../core/remember";
-import { completeNames, toHiragana } from "../../core/romanise";
+import { toHiragana } from "../../core/romanise";
 import type { FeedTables } from "./feedTables";
 
-/** A field's text in every known script. `field` is `stops.stop_name`; `ids` are its row's. */
+/** A field's text in every published script. `field` is `stops.stop_name`; `ids` are its row's. */
 export type Translate = (text: string, field: string, ...ids: string[]) => Names;
 
 function scriptOf(languageTag: string): keyof Names | undefined {
@@ -23,7 +23,7 @@ function namesOf(text: string, found: Partial<Names>): Names {
   if (found.kana) names.kana = toHiragana(found.kana.normalize("NFKC"));
   if (found.en) names.en = found.en.normalize("NFKC");
   if (found.vi) names.vi = found.vi.normalize("NFC");
-  return completeNames(names);
+  return names;
 }
 
 /** Reads either layout: the standard one, or GTFS-JP's older `trans_id,lang,translation`. */

@@ -49,6 +49,22 @@ describe("translations.txt", () => {
     ]);
   });
 
+  test("published English is borrowed before a reading is romanised", async () => {
+    const { poles, headsigns } = await editionOf({
+      stops: {
+        S: { stop_name: "イオン", location_type: 1 },
+        B: { stop_name: "イオン", parent_station: "S" },
+      },
+      trips: ["1 trip_headsign=イオン: A 08:00, B 08:10"],
+      files: translations(
+        STANDARD,
+        "stops,stop_name,en,Aeon,S,,",
+        "stops,stop_name,ja-Hrkt,いおん,B,,",
+      ),
+    });
+    expect([poles[1].names.en, headsigns[0].en]).toEqual(["Aeon", "Aeon"]);
+  });
+
   test("a name in kana needs no row, and a reading with kanji in it gives no English", async () => {
     const { poles } = await editionOf({
       trips: ["1: ゆめタウン 08:00, 港 08:10"],
