@@ -15,6 +15,8 @@ interface Props {
   tone?: Tone;
   /** Has the screen reader say the title, for the outcome of something that the rider did. */
   announce?: boolean;
+  /** Announced in place of a title that would mislead by itself. */
+  spoken?: string;
   /** The next steps, as buttons. */
   children?: ReactNode;
 }
@@ -26,10 +28,11 @@ export function Notice({
   body,
   tone = "primary",
   announce,
+  spoken = title,
   children,
 }: Props): ReactNode {
   const { colors, stacked } = useTheme();
-  useAnnouncement(announce ? title : undefined);
+  useAnnouncement(announce ? spoken : undefined);
   return (
     <Card style={[styles.card, !stacked && styles.roomy]}>
       <View style={[styles.disc, { backgroundColor: colors[TONES[tone].fill] }]}>

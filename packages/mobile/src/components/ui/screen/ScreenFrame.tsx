@@ -20,6 +20,8 @@ export interface FrameProps {
   spokenEyebrow?: string;
   /** The first screen: a larger title, and no way back. */
   home?: boolean;
+  /** At large text the title follows the content, so that the answer is on screen at once. */
+  titleLast?: boolean;
   /** Icon buttons at the end of the bar. */
   actions?: ReactNode;
   /** Stays under the bar while the content scrolls. */
@@ -51,6 +53,7 @@ export function ScreenFrame({
   eyebrow,
   spokenEyebrow,
   home,
+  titleLast,
   actions,
   pinned,
   footer,
@@ -98,11 +101,16 @@ export function ScreenFrame({
       {children({
         before: stacked && (
           <>
-            {heading}
+            {!titleLast && heading}
             {pinned}
           </>
         ),
-        after: stacked && footer,
+        after: stacked && (
+          <>
+            {titleLast && heading}
+            {footer}
+          </>
+        ),
         padding: {
           ...column,
           paddingTop: SPACE.xs,
