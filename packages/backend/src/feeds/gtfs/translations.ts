@@ -18,10 +18,15 @@ export function onOneLine(text: string): string {
   return text.replaceAll(/\p{Cc}+/gu, " ");
 }
 
+/** Full-width brackets carry their own space, which they lose when they are narrowed. */
+function spacedAsEnglish(text: string): string {
+  return text.normalize("NFKC").replaceAll(/\s+|(?<=\S)(?=\()|(?<=\))(?=\w)/g, " ");
+}
+
 function namesOf(text: string, found: Partial<Names>): Names {
   const names: Names = { ja: onOneLine(found.ja ?? text) };
   if (found.kana) names.kana = toHiragana(found.kana.normalize("NFKC"));
-  if (found.en) names.en = found.en.normalize("NFKC");
+  if (found.en) names.en = spacedAsEnglish(found.en);
   if (found.vi) names.vi = found.vi.normalize("NFC");
   return names;
 }

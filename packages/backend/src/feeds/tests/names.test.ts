@@ -49,6 +49,12 @@ describe("translations.txt", () => {
     ]);
   });
 
+  test("English is spaced as English", async () => {
+    const files = translations("trans_id,lang,translation", "A,en,Central　 Station（East）Gate");
+    const { poles } = await editionOf({ trips: [TRIP], files });
+    expect(poles[0].names.en).toBe("Central Station (East) Gate");
+  });
+
   test("published English is borrowed before a reading is romanised", async () => {
     const { poles, headsigns } = await editionOf({
       stops: {
