@@ -94,14 +94,15 @@ export function useSketchedTowns() {
   });
   afterAll(() => store.drop());
 
-  return async (...sketches: FeedSketch[]) => {
+  return async (...sketches: (FeedSketch & { feedId?: string })[]) => {
     const { database } = store;
+    const feedIds = sketches.map(({ feedId }, index) => feedId ?? `feed-${index}`);
     for (const [index, sketch] of sketches.entries()) {
       const feed = writeFeed({ operator: `第${index + 1}交通`, ...sketch });
-      await importFeed(database, feed, { feedId: `feed-${index}` });
+      await importFeed(database, feed, { feedId: feedIds[index] });
     }
     const timetable = await loadTimetable(database);
-    for (const index of sketches.keys()) await removeFeed(database, `feed-${index}`);
+    for (const feedId of new Set(feedIds)) await removeFeed(database, feedId);
     return townOf(timetable, NO_LIVE_TIMES);
   };
 }

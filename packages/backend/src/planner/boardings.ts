@@ -11,9 +11,11 @@ export function findBoardings(
   isUseful: (call: number, depart: number) => boolean,
 ): Boarding[] {
   const boardings: Boarding[] = [];
+  const nearestPoles = new Map<number, number>();
   for (const { pole, metres } of firstWalks) {
     const stop = poleStop[pole];
-    const stopMetres = firstWalks.find((nearer) => poleStop[nearer.pole] === stop)!.metres;
+    const stopMetres = nearestPoles.get(stop) ?? metres;
+    nearestPoles.set(stop, stopMetres);
     const walk = 60 * walkMinutes(metres, walkSpeedMpm);
     const first = schedule.firstDeparture(pole, leaveFrom + walk);
     const { departures } = schedule;
@@ -36,6 +38,17 @@ export function findBoardings(
     }
   }
   return boardings;
+}
+
+/** Every way to catch a bus that leaves in time to be listed, wherever it goes. */
+export function listableBoardings(
+  network: Network,
+  schedule: Schedule,
+  ends: Ends,
+  window: TimeWindow,
+): Boarding[] {
+  const listedPart = { ...window, lookUntil: window.listUntil };
+  return findBoardings(network, schedule, ends, listedPart, () => true);
 }
 
 /**

@@ -28,6 +28,7 @@ export class LowerBounds {
   /** By the metres of its walk: the seconds that a change takes at this rider's speed. */
   readonly changeSeconds = new Int32Array(MAX_CHANGE_WALK_M + 1);
 
+  private walkSpeedMpm = 0;
   private readonly lastRides = new LastRides();
   private readonly outlook: Outlook;
   private readonly goingThere: PatternSet;
@@ -68,9 +69,7 @@ export class LowerBounds {
     this.clear();
     const firstBuses = outlook.survey(ends, runsBefore(window.lookUntil));
     if (firstBuses.length === 0) return;
-    for (let metres = 0; metres <= MAX_CHANGE_WALK_M; metres++) {
-      this.changeSeconds[metres] = 60 * changeMinutes(metres, ends.walkSpeedMpm);
-    }
+    if (ends.walkSpeedMpm !== this.walkSpeedMpm) this.timeChanges(ends.walkSpeedMpm);
 
     for (const { pole, metres } of ends.lastWalks) {
       last.alighted.add(pole, 60 * walkMinutes(metres, ends.walkSpeedMpm), ANY_ENDING);
@@ -85,7 +84,7 @@ export class LowerBounds {
     const middle = goingThere.sharedWith(outlook.patterns);
     this.rideBack(lastButOne, middle.filter(runsBefore(window.arriveBy)));
 
-    this.changeBack(lastButOne.waiting, lastButTwo.alighted);
+    this.changeFrom(outlook.passed.keys(), lastButOne.waiting, lastButTwo.alighted);
     this.rideBack(lastButTwo, firstBuses);
   }
 
@@ -98,6 +97,13 @@ export class LowerBounds {
       for (const one of stage.patterns)
         seconds.fill(NEVER, patternStart[one], patternStart[one + 1]);
       stage.patterns = [];
+    }
+  }
+
+  private timeChanges(walkSpeedMpm: number): void {
+    this.walkSpeedMpm = walkSpeedMpm;
+    for (let metres = 0; metres <= MAX_CHANGE_WALK_M; metres++) {
+      this.changeSeconds[metres] = 60 * changeMinutes(metres, walkSpeedMpm);
     }
   }
 
@@ -132,6 +138,24 @@ export class LowerBounds {
       for (let change = changeStart[pole]; change < end; change++) {
         alighted.add(changePole[change], seconds + changeSeconds[changeMetres[change]], endings);
       }
+    }
+  }
+
+  /** As `changeBack`, and quicker where riders can only get off at these few poles. */
+  private changeFrom(poles: Int32Array, waiting: Prospects, alighted: PoleProspects): void {
+    const { changeStart, changePole, changeMetres } = this.network;
+    const { changeSeconds } = this;
+    for (const pole of poles) {
+      let least = NEVER;
+      let endings = 0;
+      const end = changeStart[pole + 1];
+      for (let change = changeStart[pole]; change < end; change++) {
+        const seconds = waiting.seconds[changePole[change]];
+        if (seconds === NEVER) continue;
+        least = Math.min(least, seconds + changeSeconds[changeMetres[change]]);
+        endings |= waiting.endings[changePole[change]];
+      }
+      if (least < NEVER) alighted.add(pole, least, endings);
     }
   }
 

@@ -10,7 +10,7 @@ export class Outlook {
   /** The patterns that call there. */
   readonly patterns: PatternSet;
   /** The poles that first buses call at, from the origin on. */
-  private readonly passed: Minimums;
+  readonly passed: Minimums;
   /** By pattern: the first call at which it can be boarded from the origin. */
   private readonly firstCalls: Minimums;
 

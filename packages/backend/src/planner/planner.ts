@@ -1,6 +1,7 @@
 import { MAX_RIDES } from "@sorosoro/contract";
 import { findBoardings } from "./boardings";
 import type { Boarding, Ends, Journey, TimeWindow } from "./journey";
+import { withoutNeedlessLaps } from "./laps";
 import { listJourneys } from "./listing";
 import { LowerBounds } from "./lowerBounds";
 import { type Network, NEVER, type Schedule } from "./network";
@@ -36,7 +37,9 @@ export class Planner {
 
   plan(ends: Ends, schedule: Schedule, window: TimeWindow): Plan {
     const found = this.find(ends, schedule, window);
-    const listed = listJourneys(found, schedule, window, (one) => this.search.leastWalking(one));
+    const listed = listJourneys(found, schedule, window, (one) =>
+      withoutNeedlessLaps(this.network, schedule, this.search.leastWalking(one)),
+    );
     return { listed, found };
   }
 

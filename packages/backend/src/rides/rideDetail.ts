@@ -1,16 +1,21 @@
 import type { RideDetail } from "@sorosoro/contract";
 import { encodePolyline } from "../core/polyline";
 import { rideShape } from "../feeds/rideShape";
-import { type Network, NEVER } from "../planner/network";
+import { NEVER } from "../planner/network";
 import { departuresBeside } from "../stops/samePole";
 import { nightEndAfter } from "../timetable/nightEnd";
-import { arrivalAt, departureAt } from "../timetable/timedRun";
+import { arrivalAt, DAY_S, departureAt } from "../timetable/timedRun";
+import type { Timetable } from "../timetable/timetable";
 import { partsOf, poleAt, signsAt, stoppingCalls, type TimedRide } from "./timedRide";
 
 /** Of tonight's later departures from the same pole, the one that gets to the same stop first. */
-function nextRide(network: Network, ride: TimedRide): RideDetail["next"] {
-  const missed = departureAt(ride.run, ride.board);
-  const [next] = departuresBeside(network, ride)
+function nextRide(timetable: Timetable, ride: TimedRide): RideDetail["next"] {
+  // A night coach may be boarded long after its own service day's schedule has ended.
+  const leaves = departureAt(ride.run, ride.board);
+  const days = Math.floor(leaves / DAY_S);
+  const schedule = timetable.scheduleOn(ride.schedule.day + days, ride.schedule.live);
+  const missed = leaves - days * DAY_S;
+  const [next] = departuresBeside(timetable.network, { ...ride, schedule })
     .map(({ run, board, alight }) => ({
       lineNames: signsAt(run, board).lineNames,
       depart: departureAt(run, board),
@@ -20,13 +25,12 @@ function nextRide(network: Network, ride: TimedRide): RideDetail["next"] {
       ({ depart, arrive }) => depart > missed && depart < nightEndAfter(missed) && arrive < NEVER,
     )
     .sort((a, b) => a.arrive - b.arrive || b.depart - a.depart);
-  const { schedule } = ride;
   return (
     next && { ...next, depart: schedule.format(next.depart), arrive: schedule.format(next.arrive) }
   );
 }
 
-export function rideDetail(network: Network, rideId: string, ride: TimedRide): RideDetail {
+export function rideDetail(timetable: Timetable, rideId: string, ride: TimedRide): RideDetail {
   const { schedule, run, board } = ride;
   const stops = [board, ...stoppingCalls(ride)].map((call) => {
     const { lat, lon, names } = poleAt(run, call);
@@ -36,5 +40,5 @@ export function rideDetail(network: Network, rideId: string, ride: TimedRide): R
   const points = partsOf(ride).flatMap((part) =>
     rideShape(run.course.feed.edition, part.trip.pattern, part.board, part.alight),
   );
-  return { rideId, stops, shape: encodePolyline(points), next: nextRide(network, ride) };
+  return { rideId, stops, shape: encodePolyline(points), next: nextRide(timetable, ride) };
 }

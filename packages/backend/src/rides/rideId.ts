@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { tripId } from "../feeds/tripDetails";
 import { callsAt } from "../planner/network";
 import type { LiveTimes } from "../realtime/liveTimes";
 import type { Timetable } from "../timetable/timetable";
@@ -20,7 +21,7 @@ const rideKeySchema = z.tuple([
 
 /** Made of the feed's own ids, so that every server, before and after a reload, reads it alike. */
 export function rideIdOf({ run, board, alight }: TimedRide): string {
-  const [{ tripId, firstCall }] = run.trips;
+  const [{ pattern, trip, firstCall }] = run.trips;
   return JSON.stringify([
     run.serviceDay,
     run.course.feed.feedId,
@@ -28,7 +29,7 @@ export function rideIdOf({ run, board, alight }: TimedRide): string {
     poleAt(run, alight).id,
     board - firstCall,
     alight - board,
-    tripId,
+    tripId(pattern, trip),
   ]);
 }
 
@@ -66,13 +67,14 @@ export function findRide(
 ): TimedRide | undefined {
   const key = readKey(rideId);
   if (!key) return undefined;
-  const [day, feedId, poleId, , , hops, tripId] = key;
+  const [day, feedId, poleId, , , hops, wanted] = key;
   const feed = timetable.editions.find((one) => one.feedId === feedId && one.servicesOn(day));
   const index = feed?.edition.poles.findIndex((one) => one.id === poleId) ?? -1;
   if (!feed || index < 0) return undefined;
   const pole = timetable.poleNumbers.get(feed)![index];
   for (const ride of ridesFrom(timetable, live, pole, day, hops)) {
-    if (ride.run.trips[0].tripId === tripId && rideIdOf(ride) === rideId) return ride;
+    const [{ pattern, trip }] = ride.run.trips;
+    if (tripId(pattern, trip) === wanted && rideIdOf(ride) === rideId) return ride;
   }
   return undefined;
 }

@@ -18,9 +18,7 @@ export function ridesRouter(context: TimetableContext): Router {
       const timetable = context.timetable();
       const rides = rideIds.flatMap((rideId) => {
         const ride = findRide(timetable, context.liveTimes(), rideId);
-        return ride && statusOf(ride) === "running"
-          ? [rideDetail(timetable.network, rideId, ride)]
-          : [];
+        return ride && statusOf(ride) === "running" ? [rideDetail(timetable, rideId, ride)] : [];
       });
       response.json({ rides } satisfies RidesReply);
     })

@@ -1,14 +1,13 @@
 import { formatDay, MAX_END_WALK_M, type RouteOption, type RoutesReply } from "@sorosoro/contract";
 import { Call, type Operator } from "../feeds/edition";
-import { findBoardings } from "../planner/boardings";
+import { listableBoardings } from "../planner/boardings";
 import type { Journey } from "../planner/journey";
 import { alightingsAfter, callsAt, positionOf } from "../planner/network";
 import { type Course, operatorOf } from "../timetable/courses";
 import type { DaySchedule } from "../timetable/daySchedule";
-import { nightEndAfter } from "../timetable/nightEnd";
-import { departureAt } from "../timetable/timedRun";
-import { firstWay, firstWayThisWeek, type Way } from "./laterWays";
-import { onwardStations } from "./onwardStations";
+import { DAY_S, departureAt, SCHEDULE_END_S } from "../timetable/timedRun";
+import { asListed, firstWay, firstWayThisWeek, type Way } from "./laterWays";
+import { onwardStations, onwardStationsThisWeek } from "./onwardStations";
 import { optionWriter } from "./routeOption";
 import type { SearchWindow } from "./searchWindow";
 import type { Surroundings } from "./surroundings";
@@ -22,6 +21,7 @@ interface NearbyCall {
   mustBook: boolean;
 }
 
+/** Nearest first. */
 function nearbyCalls({ timetable: { network, courses }, ends }: Surroundings): NearbyCall[] {
   const nearby: NearbyCall[] = [];
   for (const { pole } of ends.firstWalks) {
@@ -36,8 +36,15 @@ function nearbyCalls({ timetable: { network, courses }, ends }: Surroundings): N
   return nearby;
 }
 
-/** The timetable that starts soonest, or else the one that ended last. */
-function closestTimetable(courses: readonly Course[], day: number): RoutesReply["timetable"] {
+/** Of the timetables that no edition covers today, the one that starts soonest or else ended last. */
+function missingTimetable(
+  nearby: readonly NearbyCall[],
+  schedule: DaySchedule,
+): RoutesReply["timetable"] {
+  const { day } = schedule;
+  const courses = nearby
+    .map(({ course }) => course)
+    .filter(({ feed }) => schedule.standingOf(feed) === "lapsed");
   const [coming] = courses
     .filter(({ feed }) => feed.edition.firstDay > day)
     .sort((a, b) => a.feed.edition.firstDay - b.feed.edition.firstDay);
@@ -56,14 +63,6 @@ function closestTimetable(courses: readonly Course[], day: number): RoutesReply[
       endedOn: formatDay(ended.feed.edition.lastDay),
     }
   );
-}
-
-function lackOfCoverage(nearby: readonly NearbyCall[], day: number): Explanation | undefined {
-  const nearestByFeed = new Map(nearby.toReversed().map(({ course }) => [course.feed, course]));
-  const courses = [...nearestByFeed.values()];
-  if (courses.some(({ feed }) => feed.servicesOn(day))) return undefined;
-  const timetable = closestTimetable(courses, day);
-  return { coverage: "none", reason: timetable ? "timetable_expired" : "no_stops", timetable };
 }
 
 /** Whom to call, if a bus that must be booked goes there, or no other kind can be caught. */
@@ -91,10 +90,51 @@ function operatorToBook(
   return booked && operatorOf(booked.course);
 }
 
-/**
- * Why a search has no options, and what the rider can do instead. `unlisted` are the journeys that
- * the search found outside its window.
- */
+/** Why no bus is listed where buses run, and what the rider can do instead. */
+function nextStep(
+  surroundings: Surroundings,
+  schedule: DaySchedule,
+  window: SearchWindow,
+  unlisted: readonly Journey[],
+  nearby: readonly NearbyCall[],
+): Omit<Explanation, "coverage"> {
+  const { timetable, ends } = surroundings;
+  const offer = (way: Way | undefined): RouteOption | undefined =>
+    way && optionWriter(surroundings, way.schedule, schedule.instantOf(window.now))(way.journey);
+
+  // Whoever must be there by a time would rather be early than take the next bus.
+  const [early] = unlisted
+    .filter(({ arrive }) => arrive < window.arriveFrom)
+    .sort((a, b) => b.boarding.leaveBy - a.boarding.leaveBy || a.arrive - b.arrive);
+  if (early) {
+    const way = asListed(surroundings, { schedule, journey: early });
+    return { reason: "no_departures", nextOption: offer(way) };
+  }
+
+  const today = { schedule, from: window.calmFrom };
+  const othersLeave = listableBoardings(timetable.network, schedule, ends, window).length > 0;
+  const operator = operatorToBook(surroundings, schedule, window, nearby, othersLeave);
+  if (operator) {
+    const booking = { operatorNames: operator.names, phone: operator.phone };
+    const nextOption = offer(firstWayThisWeek(surroundings, today));
+    return { reason: "booking_required", booking, nextOption };
+  }
+
+  if (!othersLeave) {
+    const next = firstWayThisWeek(surroundings, today);
+    const stations = next ? undefined : onwardStationsThisWeek(surroundings, today);
+    return { reason: "no_departures", nextOption: offer(next), stations };
+  }
+
+  const laterToday = firstWay(surroundings, today, SCHEDULE_END_S);
+  const stations = laterToday ? undefined : onwardStations(surroundings, schedule, window);
+  if (stations) return { reason: "no_connection", stations };
+  const tomorrow = { schedule, from: Math.max(today.from, DAY_S) };
+  const next = laterToday ?? firstWayThisWeek(surroundings, tomorrow);
+  return { reason: "no_connection", nextOption: offer(next) };
+}
+
+/** Why a search has no options. `unlisted` are the journeys that it found outside its window. */
 export function explainEmptyList(
   surroundings: Surroundings,
   schedule: DaySchedule,
@@ -102,45 +142,16 @@ export function explainEmptyList(
   unlisted: readonly Journey[],
   walk: RoutesReply["walk"],
 ): Explanation {
-  const { timetable, ends } = surroundings;
-  const offer = (way: Way | undefined): RouteOption | undefined =>
-    way && optionWriter(surroundings, way.schedule, schedule.instantOf(window.now))(way.journey);
-
   const nearby = nearbyCalls(surroundings);
-  const uncovered = lackOfCoverage(nearby, window.day);
-  if (uncovered) return uncovered;
+  const timetable = missingTimetable(nearby, schedule);
+  const known = nearby.filter(({ course }) => schedule.standingOf(course.feed) === "inForce");
+  if (known.length === 0) {
+    return { coverage: "none", reason: timetable ? "timetable_expired" : "no_stops", timetable };
+  }
   if (walk && walk.distanceM <= MAX_END_WALK_M) return { coverage: "ok", reason: "short_walk" };
-
-  // Whoever must be there by a time would rather be early than take the next bus.
-  const [early] = unlisted
-    .filter(({ arrive }) => arrive < window.arriveFrom)
-    .sort((a, b) => b.boarding.leaveBy - a.boarding.leaveBy || a.arrive - b.arrive);
-  if (early) {
-    return {
-      coverage: "ok",
-      reason: "no_departures",
-      nextOption: offer({ schedule, journey: early }),
-    };
-  }
-
-  const listedPart = { ...window, lookUntil: window.listUntil };
-  const boardings = findBoardings(timetable.network, schedule, ends, listedPart, () => true);
-  const operator = operatorToBook(surroundings, schedule, window, nearby, boardings.length > 0);
-  if (operator) {
-    const booking = { operatorNames: operator.names, phone: operator.phone };
-    return { coverage: "ok", reason: "booking_required", booking };
-  }
-
-  if (boardings.length === 0) {
-    const next = firstWayThisWeek(surroundings, schedule, window.calmFrom);
-    return { coverage: "ok", reason: "no_departures", nextOption: offer(next) };
-  }
-  const next = firstWay(
-    surroundings,
-    schedule,
-    window.calmFrom,
-    nightEndAfter(window.listUntil - 1),
-  );
-  const stations = next ? undefined : onwardStations(surroundings, schedule, window, boardings);
-  return { coverage: "ok", reason: "no_connection", nextOption: offer(next), stations };
+  return {
+    coverage: "ok",
+    timetable,
+    ...nextStep(surroundings, schedule, window, unlisted, known),
+  };
 }

@@ -12,10 +12,10 @@ import {
   walkMinutes,
   WINDOW_MIN,
 } from "@sorosoro/contract";
-import type { Journey, PoleWalk } from "../planner/journey";
+import type { Journey } from "../planner/journey";
 import type { Plan } from "../planner/planner";
 import type { LiveTimes } from "../realtime/liveTimes";
-import { describeStop, nearbyStops } from "../stops/nearbyStops";
+import { describeStop, type NearbyStop, nearbyStops } from "../stops/nearbyStops";
 import type { DaySchedule } from "../timetable/daySchedule";
 import type { Timetable } from "../timetable/timetable";
 import { explainEmptyList } from "./emptyReason";
@@ -40,7 +40,7 @@ function planFromNearbyStops(
   surroundings: Surroundings,
   schedule: DaySchedule,
   window: SearchWindow,
-): Plan & { stops: PoleWalk[] } {
+): Plan & { stops: NearbyStop[] } {
   const { timetable, ends, search } = surroundings;
   const { network } = timetable;
   const { found, listed: all } = timetable.planner.plan(ends, schedule, window);
@@ -48,7 +48,7 @@ function planFromNearbyStops(
   const listed = all.filter(({ boarding }) => boarding.leaveBy >= earliest);
 
   const used = new Set(listed.map(({ boarding }) => boarding.stop));
-  const stops = nearbyStops(network, ends.firstWalks, used);
+  const stops = nearbyStops(timetable, schedule, ends.firstWalks, used);
   if (used.size <= MAX_NEARBY_STOPS) return { found, listed, stops };
 
   const kept = new Set(stops.map(({ pole }) => network.poleStop[pole]));

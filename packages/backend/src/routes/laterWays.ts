@@ -14,7 +14,14 @@ export interface Way {
   journey: Journey;
 }
 
-function between(leaveFrom: number, departBy: number, arriveBy: number): TimeWindow {
+/** A day, from the earliest `leaveBy` that is of use on it. */
+export interface RestOfDay {
+  schedule: DaySchedule;
+  from: number;
+}
+
+/** A window in which nothing is tight and everything is listed. */
+export function between(leaveFrom: number, departBy: number, arriveBy: number): TimeWindow {
   const lookUntil = Math.min(departBy, arriveBy);
   return {
     leaveFrom,
@@ -36,16 +43,23 @@ function soonestOf(journeys: Journey[]): Journey | undefined {
   )[0];
 }
 
-/** The way that arrives first, of those with a `leaveBy` in this stretch of a schedule. */
+/** The row that a search from a journey's set-off time puts first: it, or one that is better. */
+export function asListed({ timetable, ends }: Surroundings, { schedule, journey }: Way): Way {
+  const rest = between(journey.boarding.leaveBy, journey.arrive, journey.arrive);
+  return { schedule, journey: soonestOf(timetable.planner.plan(ends, schedule, rest).listed)! };
+}
+
+/** The way that arrives first, of those with a `leaveBy` from then until a time. */
 export function firstWay(
   surroundings: Surroundings,
-  schedule: DaySchedule,
-  from: number,
+  { schedule, from }: RestOfDay,
   until: number,
 ): Way | undefined {
-  const { timetable, ends } = surroundings;
+  const { timetable, ends, search } = surroundings;
   const { planner } = timetable;
   const longestWalk = 60 * walkMinutes(MAX_END_WALK_M, ends.walkSpeedMpm);
+  const fitsWithMargin = ({ arrive, boarding }: Journey): boolean =>
+    arrive - boarding.leaveBy <= 60 * (HORIZON_MIN - search.marginMin);
   planner.prepare(ends, schedule, between(from, SCHEDULE_END_S, SCHEDULE_END_S));
   for (let start = from, length = FIRST_STEP_S; start < until; start += length, length *= 2) {
     const end = Math.min(until, start + length);
@@ -54,28 +68,28 @@ export function firstWay(
       end + longestWalk,
       Math.min(SCHEDULE_END_S, end + 60 * HORIZON_MIN),
     );
-    const first = soonestOf(planner.find(ends, schedule, step));
-    if (!first) continue;
-    // A bus past the end of this step may overtake it, or reach the same connection.
-    const rest = between(first.boarding.leaveBy, first.arrive, first.arrive);
-    return { schedule, journey: soonestOf([first, ...planner.find(ends, schedule, rest)])! };
+    const journey = soonestOf(planner.find(ends, schedule, step).filter(fitsWithMargin));
+    if (journey) return asListed(surroundings, { schedule, journey });
   }
   return undefined;
 }
 
-/** As `firstWay`, going on through the week that follows. */
-export function firstWayThisWeek(
-  surroundings: Surroundings,
-  today: DaySchedule,
-  from: number,
-): Way | undefined {
-  const { timetable, live } = surroundings;
-  let way = firstWay(surroundings, today, from, DAY_S);
-  for (let days = 1; days <= DAYS_AHEAD && !way; days++) {
-    const schedule = timetable.scheduleOn(today.day + days, live);
-    way = firstWay(surroundings, schedule, Math.max(0, from - days * DAY_S), DAY_S);
+/** Looks in the rest of a day and then through the week that follows, until something is found. */
+export function firstThisWeek<Found>(
+  { timetable, live }: Surroundings,
+  today: RestOfDay,
+  lookIn: (day: RestOfDay) => Found | undefined,
+): Found | undefined {
+  let found = lookIn(today);
+  for (let days = 1; days <= DAYS_AHEAD && !found; days++) {
+    const schedule = timetable.scheduleOn(today.schedule.day + days, live);
+    found = lookIn({ schedule, from: Math.max(0, today.from - days * DAY_S) });
   }
-  return way;
+  return found;
+}
+
+export function firstWayThisWeek(surroundings: Surroundings, today: RestOfDay): Way | undefined {
+  return firstThisWeek(surroundings, today, (day) => firstWay(surroundings, day, DAY_S));
 }
 
 /** Whether no bus that isn't listed leaves later than this journey and still gets there tonight. */

@@ -1,18 +1,31 @@
-import { MAX_CHANGE_WALK_M, nameIn, type Place, straightMetres } from "@sorosoro/contract";
+import {
+  estimatedWalkMetres,
+  MAX_CHANGE_WALK_M,
+  nameIn,
+  type Place,
+  type Point,
+  straightMetres,
+  walkMinutes,
+} from "@sorosoro/contract";
 import type { Station } from "../places/loadStations";
+import { listableBoardings } from "../planner/boardings";
 import type { Boarding, TimeWindow } from "../planner/journey";
 import { alightingsAfter, callsAt } from "../planner/network";
 import type { DaySchedule } from "../timetable/daySchedule";
-import { arrivalAt } from "../timetable/timedRun";
+import { arrivalAt, DAY_S, SCHEDULE_END_S } from "../timetable/timedRun";
 import type { Timetable } from "../timetable/timetable";
-import { lookAround, type Surroundings } from "./surroundings";
+import { between, firstThisWeek, type RestOfDay } from "./laterWays";
+import { headingFor, type Surroundings } from "./surroundings";
 
 const MAX_STATIONS = 3;
 const MAX_STATIONS_TRIED = 6;
+/** How far from the destination its own station is looked for. */
+const FARTHEST_STATION_M = 10_000;
 
-// No train is known, so these only rank stations: a local train's pace as the crow flies, and the
-// wait that each further line at a junction is likely to save.
+// No train is known, so these only choose stations: a local train's pace as the crow flies, the
+// wait for it, and how much of that each further line at a junction is likely to save.
 const TRAIN_METRES_PER_S = 8;
+const TRAIN_WAIT_S = 15 * 60;
 const JUNCTION_BONUS_S = 180;
 const MAX_LINES_COUNTED = 5;
 /** Trains whose timetable is loaded are known not to get there, so they can only lead to a change. */
@@ -56,50 +69,86 @@ function arrivalsFrom(
   return arrivals;
 }
 
-/** The stations that a nearby bus reaches, by how soon a train from each might get the rider there. */
-export function onwardStations(
+function trainSeconds(station: Station, destination: Point): number {
+  return TRAIN_WAIT_S + straightMetres(station, destination) / TRAIN_METRES_PER_S;
+}
+
+/** The seconds of walking that a rider is spared by getting off at the destination's own station. */
+function walkSavedByTrain({ timetable, search }: Surroundings): number {
+  const direct = estimatedWalkMetres(search.origin, search.destination);
+  const reach = Math.min(direct, FARTHEST_STATION_M);
+  const walks = timetable.stations.near(search.destination, reach).map(({ metres }) => metres);
+  return 60 * walkMinutes(direct - Math.min(reach, ...walks), search.walkSpeedMpm);
+}
+
+/** The stations that these buses pass, by how soon a train from each might get the rider there. */
+function mostPromising(
   surroundings: Surroundings,
   schedule: DaySchedule,
-  window: TimeWindow,
   boardings: readonly Boarding[],
-): Place[] {
-  const { timetable, live, search } = surroundings;
+): Station[] {
+  const { timetable, search } = surroundings;
   const promise = new Map<Station, number>();
   for (const [pole, arrival] of arrivalsFrom(surroundings, schedule, boardings)) {
-    for (const { station, metres } of timetable.stations.near(
-      timetable.poles[pole],
-      MAX_CHANGE_WALK_M,
-    )) {
+    const near = timetable.stations.near(timetable.poles[pole], MAX_CHANGE_WALK_M);
+    for (const { station, metres } of near) {
       const estimate =
         arrival +
         (60 * metres) / search.walkSpeedMpm +
-        straightMetres(station, search.destination) / TRAIN_METRES_PER_S -
+        trainSeconds(station, search.destination) -
         JUNCTION_BONUS_S * Math.min(station.lineCount, MAX_LINES_COUNTED);
       promise.set(station, Math.min(estimate, promise.get(station) ?? Infinity));
     }
   }
-
   for (const [station, estimate] of promise) {
     if (hasOnlyKnownLines(timetable, station))
       promise.set(station, estimate + KNOWN_LINES_PENALTY_S);
   }
+  return [...promise].sort(([, a], [, b]) => a - b).map(([station]) => station);
+}
+
+/**
+ * The stations that a nearby bus reaches in a window, best first. Bus and train together must be
+ * quicker than the walk that they save, so nobody is sent to the railway for the next village.
+ */
+export function onwardStations(
+  surroundings: Surroundings,
+  schedule: DaySchedule,
+  window: TimeWindow,
+): Place[] | undefined {
+  const { timetable, search, ends } = surroundings;
+  const saved = walkSavedByTrain(surroundings);
+  const secondsToBeat = (station: Station): number =>
+    saved - trainSeconds(station, search.destination);
+  const boardings = listableBoardings(timetable.network, schedule, ends, window);
+  const candidates = mostPromising(surroundings, schedule, boardings)
+    .filter((station) => secondsToBeat(station) > 0)
+    .slice(0, MAX_STATIONS_TRIED);
 
   const places: Place[] = [];
-  for (const [station] of [...promise].sort(([, a], [, b]) => a - b).slice(0, MAX_STATIONS_TRIED)) {
-    // A tap searches for the station, so one is offered only if that search has an answer.
-    const { ends } = lookAround(timetable, live, { ...search, destination: station });
-    if (timetable.planner.plan(ends, schedule, window).listed.length === 0) continue;
+  for (const station of candidates) {
+    // A tap searches for the station, so it is judged by that search's answer.
+    const { listed } = timetable.planner.plan(
+      headingFor(surroundings, station).ends,
+      schedule,
+      window,
+    );
+    const quickest = Math.min(...listed.map(({ arrive, boarding }) => arrive - boarding.leaveBy));
+    if (quickest >= secondsToBeat(station)) continue;
     const { id, lat, lon, names, municipality } = station;
-    places.push({
-      id,
-      kind: "station",
-      name: nameIn(names, search.language),
-      lat,
-      lon,
-      names,
-      municipality,
-    });
+    const name = nameIn(names, search.language);
+    places.push({ id, kind: "station", name, lat, lon, names, municipality });
     if (places.length === MAX_STATIONS) break;
   }
-  return places;
+  return places.length > 0 ? places : undefined;
+}
+
+/** As `onwardStations`, on the first day that has any. */
+export function onwardStationsThisWeek(
+  surroundings: Surroundings,
+  today: RestOfDay,
+): Place[] | undefined {
+  return firstThisWeek(surroundings, today, ({ schedule, from }) =>
+    onwardStations(surroundings, schedule, between(from, DAY_S, SCHEDULE_END_S)),
+  );
 }

@@ -29,7 +29,13 @@ interface PlannedWalk {
   path: string | undefined;
 }
 
+/** A railway prices a change between its own trains as one ride, so their fares don't add up. */
+function isOnOneTicket(ride: Leg, next: Leg | undefined): boolean {
+  return ride.mode === "train" && next?.mode === "train" && ride.operatorName === next.operatorName;
+}
+
 function totalFare(rides: readonly Leg[]): number | undefined {
+  if (rides.some((ride, index) => isOnOneTicket(ride, rides[index + 1]))) return undefined;
   const fares = rides.flatMap(({ fareYen }) => fareYen ?? []);
   return fares.length === rides.length ? fares.reduce((sum, fare) => sum + fare) : undefined;
 }

@@ -1,4 +1,5 @@
 import type { ChangeRule } from "../feeds/edition";
+import { tripId } from "../feeds/tripDetails";
 import type { DatedTrip } from "./timedRun";
 
 /** One side of a change. */
@@ -18,11 +19,11 @@ function specificity({ fromLine, toLine, fromTripId, toTripId }: ChangeRule): nu
   return 3 * given(fromTripId, toTripId) + given(fromLine, toLine);
 }
 
-function fits({ trip, call }: TripCall, pole: number, line?: number, tripId?: string): boolean {
+function fits({ trip, call }: TripCall, pole: number, line?: number, id?: string): boolean {
   return (
     trip.pattern.poles[call - trip.firstCall] === pole &&
     (line === undefined || line === trip.pattern.line) &&
-    (tripId === undefined || tripId === trip.tripId)
+    (id === undefined || id === tripId(trip.pattern, trip.trip))
   );
 }
 

@@ -1,5 +1,6 @@
 import { remember } from "../core/remember";
 import type { LoadedEdition, Operator, Pattern, Pole } from "../feeds/edition";
+import { tripEnd } from "../feeds/tripDetails";
 import { throughTrips } from "./throughRunning";
 
 /**
@@ -9,18 +10,14 @@ import { throughTrips } from "./throughRunning";
 export interface Course {
   feed: LoadedEdition;
   patterns: readonly Pattern[];
+  /** None of its vehicles is still running this many seconds into its service day. */
+  latestEnd: number;
   /** For each vehicle that makes it when these services run: its trip in each pattern. */
   tripsWhen(running: Uint8Array): number[][];
 }
 
-/** No vehicle on this course is still running this many seconds into its service day. */
-export function latestEndOf({ patterns }: Course): number {
-  const { starts, arrivals, poles } = patterns[patterns.length - 1];
-  let longest = 0;
-  for (let last = poles.length - 1; last < arrivals.length; last += poles.length) {
-    longest = Math.max(longest, arrivals[last]);
-  }
-  return starts[starts.length - 1] + longest;
+function latestEndOf(pattern: Pattern): number {
+  return pattern.starts.reduce((latest, _, trip) => Math.max(latest, tripEnd(pattern, trip)), 0);
 }
 
 export function operatorOf({ feed: { edition }, patterns }: Course): Operator {
@@ -66,6 +63,7 @@ function throughCourses(feed: LoadedEdition): Course[] {
   return Array.from(courses.values(), ({ patterns, byKind }) => ({
     feed,
     patterns,
+    latestEnd: latestEndOf(patterns[patterns.length - 1]),
     tripsWhen: (running) => byKind.get(running.join("")) ?? [],
   }));
 }
@@ -75,6 +73,7 @@ export function coursesOf(feed: LoadedEdition): Course[] {
   const ending = feed.edition.patterns.map((pattern): Course => ({
     feed,
     patterns: [pattern],
+    latestEnd: latestEndOf(pattern),
     tripsWhen(running) {
       const goingOn = through
         .filter(({ patterns }) => patterns[0] === pattern)

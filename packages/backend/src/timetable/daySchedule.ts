@@ -4,7 +4,7 @@ import type { LoadedEdition } from "../feeds/edition";
 import { callsAt, HOURS, hoursBetween, type Schedule } from "../planner/network";
 import { type LiveTimes, NO_LIVE_TIMES } from "../realtime/liveTimes";
 import { rulesAllow } from "./changeRules";
-import { type Departure, DepartureBoards } from "./departureBoards";
+import { DepartureBoards } from "./departureBoards";
 import type { JoinedFeeds } from "./joinFeeds";
 import {
   arrivalAt,
@@ -25,6 +25,9 @@ const TEXT_BYTES = 100;
 /** Set beside a pattern's hours once they are known, since it may have none. */
 const HOURS_KNOWN = 1 << HOURS;
 
+/** On one day an edition is used, or another is used in its place, or its timetable has none. */
+type Standing = "inForce" | "replaced" | "lapsed";
+
 /**
  * What runs around one day, with live times applied. Runs and boards are worked out when a search
  * first needs them, so a day costs only as much as the places that are searched.
@@ -34,6 +37,7 @@ export class DaySchedule implements Schedule {
   live: LiveTimes = NO_LIVE_TIMES;
 
   private readonly serviceDays = new Map<LoadedEdition, ServiceDay[]>();
+  private readonly standings = new Map<LoadedEdition, Standing>();
   /** By pattern: its runs are `runs[first]` up to `runs[end]`. */
   private readonly spans = new Map<number, { first: number; end: number }>();
   private readonly hours: Int32Array;
@@ -62,6 +66,16 @@ export class DaySchedule implements Schedule {
 
   format(seconds: number): string {
     return remember(this.texts, seconds, () => formatInstant(this.instantOf(seconds)));
+  }
+
+  standingOf(feed: LoadedEdition): Standing {
+    return remember(this.standings, feed, () => {
+      if (feed.servicesOn(this.day)) return "inForce";
+      const isReplaced = [...this.feeds.poleNumbers.keys()].some(
+        (other) => feed.sameTimetable.includes(other.feedId) && other.servicesOn(this.day),
+      );
+      return isReplaced ? "replaced" : "lapsed";
+    });
   }
 
   runsOf(pattern: number): TimedRun[] {
@@ -142,14 +156,14 @@ export class DaySchedule implements Schedule {
     });
   }
 
-  private departuresAt(pole: number): Departure[] {
+  private departuresAt(pole: number): number[] {
     const { network } = this.feeds;
-    const departures: Departure[] = [];
+    const departures: number[] = [];
     for (const call of callsAt(network, pole)) {
       if (!network.callBoards[call]) continue;
       const { first, end } = this.spanOf(network.callPattern[call]);
       for (let run = first; run < end; run++) {
-        departures.push([departureAt(this.runs[run], call), call, run]);
+        departures.push(departureAt(this.runs[run], call), call, run);
       }
     }
     return departures;

@@ -1,7 +1,19 @@
 import { lengthened } from "../planner/lengthened";
 import { DEPARTURE_STRIDE, HOURS, hourOf, NEVER } from "../planner/network";
 
-export type Departure = [time: number, call: number, run: number];
+/** More than a board has numbers, and few enough that `NEVER` times as many is still exact. */
+const PLACES = 2 ** 24;
+
+/** Where each departure is, earliest first. Plain numbers sort far faster than anything compared. */
+function placesByTime(departures: readonly number[]): Float64Array {
+  const keys = new Float64Array(departures.length / DEPARTURE_STRIDE);
+  for (let at = 0; at < departures.length; at += DEPARTURE_STRIDE) {
+    keys[at / DEPARTURE_STRIDE] = departures[at] * PLACES + at;
+  }
+  keys.sort();
+  for (let at = 0; at < keys.length; at++) keys[at] -= Math.floor(keys[at] / PLACES) * PLACES;
+  return keys;
+}
 
 /**
  * Every pole's departures in one array, so that the search chases no pointers. A board is where each
@@ -16,7 +28,7 @@ export class DepartureBoards {
   /** A pole must have the same number of departures each time, so that its board keeps its place. */
   constructor(
     poleCount: number,
-    private readonly departuresAt: (pole: number) => Departure[],
+    private readonly departuresAt: (pole: number) => number[],
   ) {
     this.starts = new Int32Array(poleCount);
   }
@@ -35,14 +47,15 @@ export class DepartureBoards {
   }
 
   private post(pole: number): void {
-    const departures = this.departuresAt(pole).sort((a, b) => a[0] - b[0]);
-    const start =
-      -this.starts[pole] || this.reserve(HOURS + departures.length * DEPARTURE_STRIDE + 1);
+    const departures = this.departuresAt(pole);
+    const start = -this.starts[pole] || this.reserve(HOURS + departures.length + 1);
     this.starts[pole] = start;
 
     const { numbers } = this;
     let end = start + HOURS;
-    for (const departure of departures) for (const number of departure) numbers[end++] = number;
+    for (const place of placesByTime(departures)) {
+      for (let at = place; at < place + DEPARTURE_STRIDE; at++) numbers[end++] = departures[at];
+    }
     numbers[end] = NEVER;
     for (let hour = 0, at = start + HOURS; hour < HOURS; hour++) {
       while (hourOf(numbers[at]) < hour) at += DEPARTURE_STRIDE;

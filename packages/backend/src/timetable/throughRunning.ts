@@ -1,6 +1,7 @@
 import { straightMetres } from "@sorosoro/contract";
 import { remember } from "../core/remember";
 import type { Edition, Pattern } from "../feeds/edition";
+import { tripEnd } from "../feeds/tripDetails";
 import { isSameStop, SAME_STOP_M } from "../stops/sameStop";
 
 export interface Trip {
@@ -13,23 +14,13 @@ export interface Trip {
 const MAX_LAYOVER_S = 30 * 60;
 const MAX_TRIPS_ABOARD = 6;
 
-export function startOf({ pattern, trip }: Trip): number {
-  return pattern.starts[trip] + pattern.departures[pattern.timings[trip] * pattern.poles.length];
-}
-
-export function endOf({ pattern, trip }: Trip): number {
-  return (
-    pattern.starts[trip] + pattern.arrivals[(pattern.timings[trip] + 1) * pattern.poles.length - 1]
-  );
-}
-
 function endsWhereStarts({ poles }: Edition, ending: Pattern, starting: Pattern): boolean {
   const end = poles[ending.poles[ending.poles.length - 1]];
   return straightMetres(end, poles[starting.poles[0]]) <= SAME_STOP_M;
 }
 
 function runsInto(edition: Edition, trip: Trip, next: Trip): boolean {
-  const layover = startOf(next) - endOf(trip);
+  const layover = next.pattern.starts[next.trip] - tripEnd(trip.pattern, trip.trip);
   return (
     layover >= 0 &&
     layover <= MAX_LAYOVER_S &&
@@ -67,7 +58,7 @@ export function throughTrips(edition: Edition, running: Uint8Array): Trip[][] {
   }
   return [...duties.values()].flatMap((duty) =>
     duty
-      .sort((a, b) => startOf(a) - startOf(b))
+      .sort((a, b) => a.pattern.starts[a.trip] - b.pattern.starts[b.trip])
       .map((_, first) => tripsAboard(edition, duty, first))
       .filter((trips) => trips.length > 1),
   );

@@ -1,10 +1,10 @@
 import { type Day, HORIZON_MIN } from "@sorosoro/contract";
 import type { DayServices } from "../feeds/edition";
-import { tripId } from "../feeds/tripDetails";
+import { tripEnd } from "../feeds/tripDetails";
 import { NEVER, type Run } from "../planner/network";
 import type { LiveTimes, LiveTrip } from "../realtime/liveTimes";
-import { type Course, latestEndOf } from "./courses";
-import { endOf, startOf, type Trip } from "./throughRunning";
+import type { Course } from "./courses";
+import type { Trip } from "./throughRunning";
 
 export const DAY_S = 86_400;
 /** A schedule reaches as far as a search made at the very end of its day does. */
@@ -12,7 +12,6 @@ export const SCHEDULE_END_S: number = DAY_S + 60 * HORIZON_MIN;
 
 /** One of a feed's trips on one day. Times are in the seconds of the schedule that holds it. */
 export interface DatedTrip extends Trip {
-  tripId: string;
   start: number;
   /** The network's number for its first call. */
   firstCall: number;
@@ -119,12 +118,17 @@ export function runsOf(
   liveTimes: LiveTimes,
 ): TimedRun[] {
   const { patterns } = course;
-  if (replacedLines?.has(patterns[0].line) || midnight + latestEndOf(course) < 0) return [];
-  const vehicles = course.tripsWhen(running).filter((numbers) => {
-    const start = midnight + startOf({ pattern: patterns[0], trip: numbers[0] });
-    const end = midnight + endOf({ pattern: patterns.at(-1)!, trip: numbers.at(-1)! });
-    return midnight === 0 || (end >= 0 && start <= SCHEDULE_END_S);
-  });
+  const last = patterns.length - 1;
+  const isOutOfReach =
+    midnight > 0
+      ? midnight + patterns[0].starts[0] > SCHEDULE_END_S
+      : midnight + course.latestEnd < 0;
+  if (isOutOfReach || replacedLines?.has(patterns[0].line)) return [];
+  const reachesSchedule = (numbers: number[]): boolean =>
+    midnight + patterns[0].starts[numbers[0]] <= SCHEDULE_END_S &&
+    midnight + tripEnd(patterns[last], numbers[last]) >= 0;
+  const all = course.tripsWhen(running);
+  const vehicles = midnight === 0 ? all : all.filter(reachesSchedule);
   return vehicles.map((numbers) => {
     let nextCall = courseStart;
     const trips = patterns.map((pattern, part): DatedTrip => {
@@ -135,7 +139,7 @@ export function runsOf(
         .get(pattern)
         ?.find((news) => news.trip === trip && news.serviceDay === day);
       const start = midnight + pattern.starts[trip];
-      return { pattern, trip, tripId: tripId(pattern, trip), start, firstCall, live };
+      return { pattern, trip, start, firstCall, live };
     });
     const [first] = trips;
     const block = first.pattern.blocks?.[first.trip] ?? -1;

@@ -181,6 +181,17 @@ describe("a change", () => {
     expect(town.ways(0, 30_000, "08:00")).toEqual([]);
   });
 
+  test("to a bus that passes the pole twice is made the second time, unless it is skipped then", async () => {
+    const town = await townOf({
+      stops: along({ A: 0, B: 5000, Loop: 8000, C: 20_000 }),
+      trips: ["1: A 08:10, B 08:20", "2: B 08:25, Loop 08:35, B 08:45, C 09:10"],
+    });
+    expect(town.ways(0, 20_000, "08:00")).toEqual(["1 A 08:10 B 08:20, 2 B 08:45 C 09:10"]);
+    expect(town.withNews({ t2: { skips: [2] } }).ways(0, 20_000, "08:00")).toEqual([
+      "1 A 08:10 B 08:20, 2 B 08:25 C 09:10",
+    ]);
+  });
+
   test("is listed only from the later of two buses that reach the same train", async () => {
     const town = await townOf({
       stops: along({ A: 0, B: 5000, C: 20_000 }),
@@ -279,6 +290,24 @@ describe("service days", () => {
       "2026-06-20T00:20:00+09:00",
     );
     expect(town.ways(0, 5000, "2026-06-22 00:05")).toEqual([]);
+  });
+
+  test("the old edition's 24:15 and the new one's 00:10 both run on the night between them", async () => {
+    const town = await townOf(
+      {
+        feedId: "town",
+        stops: along({ Old: 0, B: 5000 }),
+        runs: ["20250401", "20260331"],
+        trips: ["1: Old 24:15, B 24:35"],
+      },
+      { feedId: "town", stops, runs: ["20260401", "20270331"], trips: ["2: A 00:10, B 00:30"] },
+    );
+    for (const time of ["2026-03-31 23:50", "2026-04-01 00:00"]) {
+      const reply = town.search(0, 5000, time);
+      expect(reply.options.map(inBrief)).toEqual(["2 A 00:10 B 00:30", "1 Old 00:15 B 00:35"]);
+      expect(reply.stops.map(({ name }) => name)).toEqual(["Old", "A"]);
+    }
+    expect(town.ways(0, 5000, "2026-04-02 00:00")).toEqual(["2 A 00:10 B 00:30"]);
   });
 
   test("tomorrow's 00:10 is listed in order with today's 24:15", async () => {

@@ -1,112 +1,8 @@
 import { describe, expect, test } from "vitest";
-import { along, at, inBrief, poleAt, ridesOf, useSketchedTowns } from "../../../test/sketchedTown";
-import { indexStations } from "../../timetable/stationIndex";
+import { along, poleAt, ridesOf, useSketchedTowns } from "../../../test/sketchedTown";
 
 const townOf = useSketchedTowns();
 const stops = along({ A: 0, B: 5000, C: 20_000 });
-
-describe("an empty list", () => {
-  test("says no_stops where only a train calls, and anywhere else on Earth", async () => {
-    const town = await townOf({
-      stops,
-      lines: { R: { route_type: 2 } },
-      trips: ["R: A 08:10, B 08:20"],
-    });
-    const none = { coverage: "none", reason: "no_stops", stops: [] };
-    expect(town.search(0, 5000, "08:00")).toMatchObject(none);
-    expect(town.search(0, 5000, "08:00", { origin: { lat: 90, lon: -180 } })).toMatchObject(none);
-  });
-
-  test("says whose timetable has run out or not begun, and when", async () => {
-    const town = await townOf({
-      stops,
-      runs: ["20260401", "20260531"],
-      trips: ["1: A 08:10, B 08:20"],
-    });
-    expect(town.search(0, 5000, "08:00")).toMatchObject({
-      coverage: "none",
-      reason: "timetable_expired",
-      timetable: { operatorNames: { ja: "第1交通" }, endedOn: "2026-05-31" },
-    });
-    expect(town.search(0, 5000, "2026-03-20 08:00").timetable.startsOn).toBe("2026-04-01");
-  });
-
-  test("after Friday's last bus gives Monday's first", async () => {
-    const town = await townOf({ stops, trips: ["1 service_id=weekday: A 06:32, B 06:50"] });
-    expect(town.search(0, 5000, "2026-06-19 21:00")).toMatchObject({
-      coverage: "ok",
-      reason: "no_departures",
-      nextOption: { busDepart: "2026-06-22T06:32:00+09:00", isTight: false },
-    });
-  });
-
-  test("gives the latest bus that makes the next connection", async () => {
-    const town = await townOf({
-      stops,
-      trips: ["1: A 10:50, B 11:00", "1: A 11:40, B 11:50", "2: B 12:00, C 12:30"],
-    });
-    expect(inBrief(town.search(0, 20_000, "08:00").nextOption)).toBe(
-      "1 A 11:40 B 11:50, 2 B 12:00 C 12:30",
-    );
-  });
-
-  test("gives the phone number for a bus that must be booked", async () => {
-    const town = await townOf({
-      stops,
-      trips: ["1: A 08:30 pickup_type=2, B 08:50", "2: A 08:20, C 08:50"],
-    });
-    expect(town.search(0, 5000, "08:00")).toMatchObject({
-      coverage: "ok",
-      reason: "booking_required",
-      booking: { phone: "000-000-0000" },
-    });
-  });
-
-  test("gives a later bus today when those that leave now go elsewhere", async () => {
-    const town = await townOf({ stops, trips: ["1: A 08:10, B 08:20", "2: A 15:00, C 15:40"] });
-    const reply = town.search(0, 20_000, "08:00");
-    expect(reply.reason).toBe("no_connection");
-    expect(inBrief(reply.nextOption)).toBe("2 A 15:00 C 15:40");
-  });
-
-  test("otherwise gives the stations that they reach, the one on the way first", async () => {
-    const town = await townOf({
-      stops: { ...stops, ...along({ Y: -5000, 北: 5100, 南: -5100, 遠: 9000 }) },
-      lines: { R: { route_type: 2 } },
-      trips: ["1: A 08:10, B 08:25", "2: A 08:10, Y 08:20", "R: 南 05:00, 北 05:10, 遠 05:20"],
-    });
-    const reply = town.search(0, 60_000, "08:00");
-    expect(reply.reason).toBe("no_connection");
-    expect(reply.stations.map(({ name }) => name)).toEqual(["北駅", "南駅"]);
-  });
-
-  test("puts a station with an unpublished line before one whose only line doesn't get there", async () => {
-    const town = await townOf({
-      stops: { ...stops, ...along({ Y: -5000, 北: 5100, 遠: 9000 }) },
-      lines: { R: { route_type: 0 } },
-      trips: ["1: A 08:10, B 08:25", "2: A 08:10, Y 08:20", "R: 北 08:40, 遠 08:50"],
-    });
-    const station = (ja, [lat, lon]) => ({ id: ja, names: { ja }, lat, lon, lineCount: 1 });
-    town.timetable.stations = indexStations([
-      station("北駅", at(5100)),
-      station("本線駅", at(-5100)),
-    ]);
-    expect(town.search(0, 60_000, "08:00").stations.map(({ name }) => name)).toEqual([
-      "本線駅",
-      "北駅",
-    ]);
-  });
-
-  test("says to walk when the destination is within 800 m", async () => {
-    const town = await townOf({ stops, trips: ["1: A 08:10, B 08:20"] });
-    expect(town.search(0, 800, "08:00")).toMatchObject({
-      coverage: "ok",
-      reason: "short_walk",
-      walk: { distanceM: 800, minutes: 10, alongStreets: false },
-    });
-    expect(town.search(0, 801, "08:00").reason).toBe("no_connection");
-  });
-});
 
 test("a walk all the way is mentioned if it takes 20 minutes or less", async () => {
   const town = await townOf({ stops: along({ A: 0, B: 1500 }), trips: ["1: A 08:10, B 08:15"] });
@@ -172,14 +68,15 @@ test("a ride is named in the rider's language, with its bay, its stops and what 
   expect(ridesOf(town.search(0, 2000, "08:00").options[0])[0].estimatedTimes).toBe(true);
 });
 
+const fare = (fare_id, price) => ({
+  fare_id,
+  price,
+  currency_type: "JPY",
+  payment_method: 0,
+  transfers: 0,
+});
+
 test("the total fare is given only when every ride's is known", async () => {
-  const fare = (fare_id, price) => ({
-    fare_id,
-    price,
-    currency_type: "JPY",
-    payment_method: 0,
-    transfers: 0,
-  });
   const town = await townOf({
     stops: { ...stops, ...along({ D: 30_000 }) },
     trips: ["1: A 08:10, B 08:20", "2: B 08:30, C 08:50", "3: B 08:30, D 08:50"],
@@ -197,5 +94,29 @@ test("the total fare is given only when every ride's is known", async () => {
     undefined,
     210,
     undefined,
+  ]);
+});
+
+test("a change between one railway's trains has no total, since it is priced as one ride", async () => {
+  const sketch = (price, trips) => ({
+    stops: { ...stops, ...along({ D: 30_000 }) },
+    lines: { R: { route_type: 1 }, S: { route_type: 1 } },
+    trips,
+    files: { "fare_attributes.txt": [fare("flat", price)] },
+  });
+  const bus = sketch(210, ["1: A 08:10, B 08:20"]);
+  const [first, second] = ["R: B 08:30, C 08:50", "S: C 09:00, D 09:10"];
+  const faresIn = ({ search }) => {
+    const [option] = search(0, 30_000, "08:00").options;
+    return [...ridesOf(option), option].map(({ fareYen }) => fareYen);
+  };
+  expect(faresIn(await townOf(bus, sketch(180, [first, second])))).toEqual([
+    210,
+    180,
+    180,
+    undefined,
+  ]);
+  expect(faresIn(await townOf(bus, sketch(180, [first]), sketch(150, [second])))).toEqual([
+    210, 180, 150, 540,
   ]);
 });
