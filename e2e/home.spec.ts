@@ -89,7 +89,7 @@ test("a crash shows a way to start again", async ({ app, page }) => {
   await app.open({ saved: { Work: ROPPONGI } });
   page.removeAllListeners("console");
   await page.evaluate(() => {
-    Date.prototype.getTimezoneOffset = () => {
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => {
       throw new Error("A fault while drawing the results");
     };
   });

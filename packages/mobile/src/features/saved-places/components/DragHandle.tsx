@@ -18,12 +18,11 @@ export function DragHandle({ index, onDrop }: Props): ReactNode {
     .runOnJS(true)
     // Less than the list needs to start scrolling, so that the handle wins.
     .minDistance(2)
-    .onStart(({ absoluteY: fingerY, translationY }) => {
-      const startY = fingerY - translationY;
+    .onBegin(({ absoluteY: startY }) =>
       useDrag.setState({
-        drag: { from: index, heights: [], startY, fingerY, scrolled: 0 },
-      });
-    })
+        drag: { from: index, heights: [], startY, fingerY: startY, scrolled: 0 },
+      }),
+    )
     .onUpdate(({ absoluteY }) => changeDrag({ fingerY: absoluteY }))
     .onEnd((_event, completed) => {
       const { drag } = useDrag.getState();
