@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { dropIndex, makesWay } from "./dropIndex";
+import { dropIndex, makesWay, withinList } from "./dropIndex";
 
 it.each([
   [1, 0, 1],
@@ -17,4 +17,9 @@ it.each([
 it("moves aside only the rows that were passed", () => {
   expect([0, 1, 2, 3].map((index) => makesWay(index, 0, 2))).toEqual([0, -1, -1, 0]);
   expect([0, 1, 2, 3].map((index) => makesWay(index, 3, 1))).toEqual([0, 1, 1, 0]);
+});
+
+it("stops a dragged row at either end of the list", () => {
+  const drags = [-5000, 99, 5000].map((dragged) => withinList([60, 80, 200, 60], 1, dragged));
+  expect(drags).toEqual([-60, 99, 260]);
 });

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { withinList } from "../lib/dropIndex";
 
 interface Drag {
   from: number;
@@ -19,6 +20,6 @@ export function changeDrag(change: Partial<Drag>): void {
 }
 
 /** How far down the list the row has gone. */
-export function draggedBy({ startY, fingerY, scrolled }: Drag): number {
-  return fingerY - startY + scrolled;
+export function draggedBy({ from, heights, startY, fingerY, scrolled }: Drag): number {
+  return withinList(heights, from, fingerY - startY + scrolled);
 }
