@@ -14,20 +14,26 @@ export function layoutFaults(): string[] {
     return [...range.getClientRects()].filter(({ width }) => width > 0);
   }
 
-  /** Whether a word stays inside every box around it, short of one that scrolls to reveal it. */
-  function fits(word: DOMRect, holder: Element) {
+  /** Whether words stay inside every box around them, short of one that scrolls to reveal them. */
+  function fit(words: DOMRect[], holder: Element) {
     // A font's box is taller than its ink, and than a tight line.
-    const inset = word.height * 0.2;
+    const INSET = 0.2;
+    const ink = {
+      left: Math.min(...words.map((word) => word.left)),
+      right: Math.max(...words.map((word) => word.right)),
+      top: Math.min(...words.map((word) => word.top + word.height * INSET)),
+      bottom: Math.max(...words.map((word) => word.bottom - word.height * INSET)),
+    };
     let scrolls = false;
     for (let box: Element | null = holder; box && box !== top; box = box.parentElement) {
       const style = getComputedStyle(box);
       const { left, right, top: upper, bottom, height } = box.getBoundingClientRect();
       if (height === 0 || ["inline", "contents"].includes(style.display)) continue;
-      if (word.left < left - SLACK_PX || word.right > right + SLACK_PX) return false;
+      if (ink.left < left - SLACK_PX || ink.right > right + SLACK_PX) return false;
       scrolls ||= ["auto", "scroll"].includes(style.overflowY);
-      if (!scrolls && (word.top + inset < upper || word.bottom - inset > bottom)) return false;
+      if (!scrolls && (ink.top < upper || ink.bottom > bottom)) return false;
     }
-    return word.left >= 0 && word.right <= innerWidth;
+    return ink.left >= 0 && ink.right <= innerWidth;
   }
 
   const walker = document.createTreeWalker(top, NodeFilter.SHOW_TEXT);
@@ -37,7 +43,7 @@ export function layoutFaults(): string[] {
     const content = text.textContent ?? "";
     if (!holder?.checkVisibility({ opacityProperty: true })) continue;
     const words = [...content.matchAll(/\S+/g)].flatMap((word) => rectsOf(text, word));
-    if (!words.every((word) => fits(word, holder))) report("clipped", text);
+    if (!fit(words, holder)) report("clipped", text);
     for (const time of content.matchAll(/\d{1,2}:\d\d/g)) {
       const lines = new Set(rectsOf(text, time).map((part) => Math.round(part.top)));
       if (lines.size > 1) report("a time breaks across lines", text);
