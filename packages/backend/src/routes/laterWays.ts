@@ -2,7 +2,7 @@ import { HORIZON_MIN, MAX_END_WALK_M, walkMinutes } from "@sorosoro/contract";
 import type { Boarding, Journey, TimeWindow } from "../planner/journey";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { nightEndAfter } from "../timetable/nightEnd";
-import { DAY_S, SCHEDULE_END_S } from "../timetable/timedRun";
+import { DAY_S, SCHEDULE_END_S, scheduledArrival, tripAt } from "../timetable/timedRun";
 import type { Surroundings } from "./surroundings";
 
 /** Later times are searched in steps that double from this, so that the usual early answer is cheap. */
@@ -92,6 +92,15 @@ export function firstWayThisWeek(surroundings: Surroundings, today: RestOfDay): 
   return firstThisWeek(surroundings, today, (day) => firstWay(surroundings, day, DAY_S));
 }
 
+/** Whether this is only another place to catch a journey's first bus, perhaps on its next trip. */
+function isOnBusOf({ runs }: DaySchedule, { rides }: Journey, { run, depart }: Boarding): boolean {
+  const [first] = rides;
+  const bus = runs[first.run];
+  const isSameVehicle = bus.vehicle !== undefined && bus.vehicle === runs[run].vehicle;
+  const getsOff = scheduledArrival(tripAt(bus, first.alight), first.alight);
+  return run === first.run || (isSameVehicle && depart < getsOff);
+}
+
 /** Whether no bus that isn't listed leaves later than this journey and still gets there tonight. */
 export function isLastWay(
   { timetable, ends }: Surroundings,
@@ -101,8 +110,8 @@ export function isLastWay(
 ): boolean {
   const { leaveBy } = journey.boarding;
   const nightEnd = nightEndAfter(leaveBy);
-  const isUnlisted = ({ run }: Boarding): boolean =>
-    !listed.some(({ boarding }) => boarding.run === run);
+  const isUnlisted = (boarding: Boarding): boolean =>
+    !listed.some((one) => isOnBusOf(schedule, one, boarding));
   // The rest of the window just searched is cheap to look in, and usually settles it.
   const later = [
     between(leaveBy + 1, searched.lookUntil, Math.min(searched.arriveBy, nightEnd)),

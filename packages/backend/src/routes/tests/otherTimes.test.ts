@@ -62,6 +62,15 @@ describe("the last bus", () => {
     });
   });
 
+  test("is marked although it could also be caught past its terminus, but not a lap early", async () => {
+    const town = await townOf({
+      stops: along({ A: 0, T: 400, B: 5000 }),
+      trips: [16, 17, 18].map((h) => `L block_id=x: T ${h}:00, B ${h}:20, A ${h}:50, T ${h}:55`),
+    });
+    expect(marks(town.search(0, 5000, "17:30"), "isLast")).toEqual([["17:50", true]]);
+    expect(marks(town.search(0, 5000, "16:10"), "isLast")).toEqual([["16:50", undefined]]);
+  });
+
   test("is marked in any search, and a long gap is not taken for it", async () => {
     const town = await townOf({ stops, trips: hourly });
     expect(marks(town.search(0, 5000, "09:30"), "isLast")).toEqual([["10:00", undefined]]);
