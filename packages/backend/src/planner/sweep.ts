@@ -30,17 +30,23 @@ function addHurdles(
 /** Collects one journey for each first bus and number of rides. */
 export class Sweep {
   readonly found: Journey[] = [];
+  private readonly boardingsByRun = new Map<number, Boarding[]>();
 
-  /** `boardings` come latest `leaveBy` first. */
   constructor(
     private readonly search: OnwardSearch,
-    private readonly boardings: readonly Boarding[],
+    boardings: readonly Boarding[],
     private readonly window: TimeWindow,
-  ) {}
+  ) {
+    for (const boarding of boardings) {
+      const sameBus = this.boardingsByRun.get(boarding.run);
+      if (sameBus) sameBus.push(boarding);
+      else this.boardingsByRun.set(boarding.run, [boarding]);
+    }
+  }
 
   /**
-   * Goes through some of the boardings, latest first, so that a journey with changes is only looked
-   * for where it would beat all that leave later.
+   * Goes through some of the boardings, which come latest `leaveBy` first, so that a journey with
+   * changes is only looked for where it would beat all that leave later.
    */
   over(boardings: readonly Boarding[], changes: number, latestArrival: number): void {
     const { found } = this;
@@ -73,7 +79,7 @@ export class Sweep {
   /** Given one journey on a first bus, the one that boards that bus at the right pole. */
   private boardBest(lead: Journey): Journey {
     const changes = lead.rides.length - 1;
-    const sameBus = this.boardings.filter(({ run }) => run === lead.boarding.run);
+    const sameBus = this.boardingsByRun.get(lead.boarding.run)!;
     let best: Journey | undefined;
     for (const boarding of sameBus.sort(byChoice)) {
       if (best && boarding.rank > best.boarding.rank) break;
