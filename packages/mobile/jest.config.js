@@ -12,8 +12,11 @@ module.exports = {
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/setUpPhone.ts"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-    // Lucide gives React Native its icons as .mjs files.
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      "\\.[jt]sx?$": ["<rootDir>/jest.transform.js", { platform }],
+      // Lucide gives React Native its icons as .mjs files.
+      "\\.mjs$": ["<rootDir>/jest.transform.js", { platform }],
+    },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("|expo|", "|expo|lucide-react-native|"),
     ),
