@@ -53,7 +53,7 @@ export const legSchema = z.object({
   operatorNames: namesSchema.optional(),
   stopCount: z.int().optional(),
   stopBefore: namesSchema.optional().describe("The last stop before the rider gets off."),
-  fareYen: z.int().optional().describe("The adult cash fare, where it is known."),
+  fareYen: z.int().optional().describe("The adult fare in the feed, where it is known."),
   note: z.string().optional().describe("The operator's note on this trip, in Japanese."),
   staysAboard: z.boolean().optional().describe("The vehicle goes on as its next trip."),
   signalDriver: z.boolean().optional(),

@@ -20,7 +20,7 @@ const rideDetailSchema = z.object({
   next: z
     .object({ lineNames: namesSchema, depart: dateTimeSchema, arrive: dateTimeSchema })
     .optional()
-    .describe("The next ride between the same stops, if this one is missed. Absent: none tonight."),
+    .describe("The next ride from this pole to the same stop. Absent if there is none tonight."),
 });
 export type RideDetail = z.infer<typeof rideDetailSchema>;
 

@@ -70,7 +70,7 @@ export const routesReplySchema = z.object({
   reason: emptyReasonSchema.optional().describe("Only when there are no options."),
   nextOption: routeOptionSchema
     .optional()
-    .describe("no_departures, no_connection: the next way there. Search from its set-off time."),
+    .describe("With no options: the nearest way there in time. Search from its set-off time."),
   timetable: z
     .object({
       operatorNames: namesSchema,
@@ -78,7 +78,7 @@ export const routesReplySchema = z.object({
       startsOn: dateSchema.optional(),
     })
     .optional()
-    .describe("timetable_expired: whose timetable, and one of the two dates."),
+    .describe("With no options: a nearby timetable that has run out or not begun."),
   booking: z
     .object({ operatorNames: namesSchema, phone: z.string().optional() })
     .optional()
@@ -86,6 +86,6 @@ export const routesReplySchema = z.object({
   stations: z
     .array(placeSchema)
     .optional()
-    .describe("no_connection: stations that a nearby bus reaches, most promising first."),
+    .describe("If no bus gets there: stations that one does reach, most promising first."),
 });
 export type RoutesReply = z.infer<typeof routesReplySchema>;
