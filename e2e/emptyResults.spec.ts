@@ -37,7 +37,7 @@ test("after the last bus, one tap lists the next ones, even on Monday", async ({
   expect(searches(app)[1].departAt).toBe(iso("6:24", "2026-12-07"));
 });
 
-test("with no connection, a bus to a station leads on to the map app", async ({ app }) => {
+test("with no connection, a bus to a station leads on to the map app", async ({ app, page }) => {
   await openResults(app, { reason: "no_connection", stations: STATIONS });
   await expect(app.button("Open in map app")).toBeVisible();
 
@@ -52,7 +52,10 @@ test("with no connection, a bus to a station leads on to the map app", async ({ 
   expect(link.searchParams.get("destination")).toBe("35.66549,139.76871");
 
   await app.button("Back").click();
-  await expect(rows(app)).toBeVisible();
+  await page.getByRole("radio", { name: "Set time" }).click();
+  await page.getByRole("radio", { name: "Arrive by" }).click();
+  await app.button("Search").click();
+  await expect(app.text("Set an earlier time to allow for the train.")).toBeVisible();
   await app.button("Back").click();
   await expect(app.button(/^Tsukijishijo Station/)).toBeVisible();
 });

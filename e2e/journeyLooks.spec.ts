@@ -13,6 +13,7 @@ import {
   THREE_BUSES,
   TIMETABLE,
 } from "./harness/journeys";
+import { LARGEST_TEXT } from "./harness/sweep";
 
 const operatorNames = { ja: "産交バス", en: "Sanko Bus" };
 
@@ -88,6 +89,8 @@ test.describe("abroad, with an approximate position", () => {
       { controls: { access: "approximate" }, settings: { marginMin: 10 } },
     );
     await expect(app.text("1 tight connection is hidden")).toBeVisible();
+    await app.control({ textScale: LARGEST_TEXT });
+    await app.button("Search options").click();
     await app.sweep("results-all-tight");
 
     await app.api.refuse("/routes", 503);
@@ -116,7 +119,7 @@ test("the stations that a bus reaches, and the way to one", async ({ app }) => {
 test("route detail, with every remark, and after its bus", async ({ app, page }) => {
   await app.api.answer("/rides", rideDetails(EVENTFUL, NEXT_TRAIN));
   await openRoute(app, EVENTFUL);
-  await app.button("All stops").first().click();
+  await app.button("Stops").first().click();
   await app.sweep("route");
 
   await app.button("Show the driver").click();
@@ -137,11 +140,20 @@ test("the map", async ({ app }) => {
   await app.sweep("map");
 });
 
-test("a stop's timetable", async ({ app, page }) => {
+test("a stop's timetable: loading, failed and shown", async ({ app, page }) => {
   const departures = TIMETABLE.departures.slice(4, 16);
-  await app.api.answer("/stop-timetable", { ...TIMETABLE, departures, holidayUnconfirmed: true });
+  await app.api.stall("/stop-timetable");
   await openRoute(app, EVENTFUL);
   await app.button("Timetable").first().click();
+  await expect(app.text("Loading the timetable…")).toBeVisible();
+  await app.sweep("stop-timetable-loading");
+
+  await page.clock.fastForward(20_000);
+  await expect(app.text("Couldn’t load the timetable")).toBeVisible();
+  await app.sweep("stop-timetable-failed");
+
+  await app.api.answer("/stop-timetable", { ...TIMETABLE, departures, holidayUnconfirmed: true });
+  await app.button("Retry").click();
   await page.getByRole("switch").click();
   await app.sweep("stop-timetable");
 });

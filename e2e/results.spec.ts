@@ -94,9 +94,20 @@ test("acceptance check 10: largest text", async ({ app, page }) => {
     "Leave by 8:12, walk 5 minutes to stop, bus 8:17, arrive 8:40. 都01, for Shimbashi, from Aoyama Gakuin. Set off at 8:09",
   );
   await expect(app.text("for Shimbashi")).toHaveCSS("font-size", "53.565px");
+  await expect(rows(app)).toContainText("5 min walk to Aoyama Gakuin");
+  await expect(app.text(/^8:12$/)).toBeInViewport({ ratio: 1 });
   expect(await page.evaluate(layoutFaults)).toEqual([]);
 
+  await app.button("Search options").click();
+  await expect(page.getByRole("heading")).toBeInViewport();
+  await expect(page.getByRole("switch", TIGHT_SWITCH)).toBeVisible();
+  await page.getByRole("radio", { name: "Last bus" }).click();
+  await expect(app.text(/^8:12$/)).toBeInViewport({ ratio: 1 });
+
   await rows(app).click();
+  await expect(page.getByRole("timer")).toBeInViewport({ ratio: 1 });
+  await page.mouse.wheel(0, 500);
+  await expect(app.button("Track on Lock Screen")).toBeInViewport();
   await expect(timeline(app)).toContainText(["8:12", "8:17", "8:38", "8:40"]);
   expect(await page.evaluate(layoutFaults)).toEqual([]);
 });
@@ -243,6 +254,12 @@ test("when every option is tight or gone, there is a way on", async ({ app, page
   await app.api.answer("/routes", { coverage: "ok", options: [THREE_BUSES[2]] });
   await app.button("Search from now").click();
   await listedBuses(app).toEqual(["8:20"]);
+
+  const lastBus = { ...byBus(at("8:15"), at("8:39")), isLast: true };
+  await app.api.answer("/routes", { coverage: "ok", options: [lastBus] });
+  await app.button("Refresh").click();
+  await expect(app.text("You can still catch the last bus tonight")).toBeVisible();
+  await expect(app.button("See later buses")).toBeHidden();
 });
 
 test("a row tells of a change, a long wait and an estimated walk; walking is offered", async ({
@@ -255,10 +272,17 @@ test("a row tells of a change, a long wait and an estimated walk; walking is off
 
   await expect(rows(app)).toContainText(/about 5\smin to Aoyama Gakuin.*1 change20\smin wait/);
   await expect(app.text("Walking all the way takes 18 min (1,400 m).")).toBeVisible();
-  await expect(app.text("Scheduled times · Toei Bus, Toei Subway")).toBeVisible();
+  await expect(app.text("Scheduled times Toei Bus, Toei Subway")).toBeVisible();
   await rows(app).click();
   await expect(timeline(app).first()).toContainText("Walk about 400 m · 5 min");
   await expect(timeline(app).nth(2)).toContainText("Walk 160 m · 2 min");
+
+  option.walkToStopMin = option.legs[0].distanceM = 0;
+  await app.api.answer("/routes", { coverage: "ok", options: [option] });
+  await app.button("Back").click();
+  await app.button("See later buses").click();
+  await expect(rows(app)).toContainText("From Aoyama Gakuin");
+  expect(searches(app)[1].departAt).toBe(iso("8:13"));
 });
 
 test.describe("on a phone set to another zone", () => {
@@ -276,16 +300,24 @@ test.describe("on a phone set to another zone", () => {
   });
 });
 
-test("of a hundred rows, only those near the screen are drawn", async ({ app, page }) => {
-  const departures = Array.from({ length: 100 }, (_, index) => at("8:10") + index * MINUTE_MS);
+test("of a hundred rows, the first stays in view and only those near it are drawn", async ({
+  app,
+  page,
+}) => {
+  const departures = Array.from({ length: 100 }, (_, index) => at("8:07") + index * MINUTE_MS);
   await openResults(app, {
     options: departures.map((depart) => byBus(depart, depart + 20 * MINUTE_MS)),
     serverTime: formatInstant(NOW),
   });
-  await app.button(/bus 8:10/).hover();
+  await page.getByRole("switch", TIGHT_SWITCH).click();
+  await expect(app.button(/bus 8:07/)).toBeInViewport({ ratio: 1 });
+  await page.getByRole("radio", { name: "Last bus" }).click();
+  await expect(app.button(/bus 9:46/)).toBeInViewport({ ratio: 1 });
+
+  await app.button(/bus 9:46/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
-    await expect(app.button(/bus 9:49/)).toBeInViewport({ timeout: 1000 });
+    await expect(app.button(/bus 8:10/)).toBeInViewport({ timeout: 1000 });
   }).toPass();
   expect(await rows(app).count()).toBeLessThan(25);
 });

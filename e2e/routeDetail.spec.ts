@@ -25,9 +25,9 @@ test("acceptance check 5: train leg", async ({ app, page }) => {
   await expect(timeline(app)).toHaveText(
     [
       "8:12 Current location Walk 400 m · 5 min",
-      "8:17 Aoyama Gakuin 都01 for Shimbashi Toei Bus · 2 stops Show the driver",
+      "8:17 Aoyama Gakuin 都01 for Shimbashi 2 stops · Toei Bus Show the driver",
       "8:26 Roppongi Sta. Walk 160 m · 2 min Wait 3 min",
-      "8:31 Roppongi Oedo Line for Ryogoku Toei Subway · 5 stops",
+      "8:31 Roppongi Oedo Line for Ryogoku 5 stops · Toei Subway",
       "8:41 Tsukijishijo Walk 240 m · 3 min",
       "8:44 Tsukiji Outer Market 築地場外市場",
     ],
@@ -79,7 +79,7 @@ test("a ride has both scripts, its bay and remarks, and its stops on request", a
     await expect(bus).toContainText(words);
   }
 
-  await app.button("All stops").first().click();
+  await app.button("Stops").first().click();
   await expect(bus).toContainText("Couldn’t load the stops");
   await app.api.answer("/rides", rideDetails(EVENTFUL));
   await app.button("Retry").click();
@@ -121,13 +121,14 @@ test("live times: a bus cancelled while the rider waits gives way to the next", 
   await expect(app.button(/bus 8:47/)).toBeVisible();
   await expect(page.getByRole("timer")).toBeHidden();
   await expect(app.button(TRACK)).toBeHidden();
+  await app.sweep("route-cancelled");
 });
 
 test("fares: each ride's, the total when all are known, and never a guess", async ({ app }) => {
   await openResults(app, { options: [EVENTFUL, byBusAndTrain(at("8:30"), { fareYen: 1050 })] });
   await expect(app.button(/bus 8:30/)).not.toContainText("¥");
   await app.button(/bus 8:30/).click();
-  await expect(app.text("¥")).toHaveText(["Toei Bus · 2 stops · ¥1,050"]);
+  await expect(app.text("¥")).toHaveText(["2 stops · ¥1,050 · Toei Bus"]);
 
   await app.button("Back").click();
   await app.button(/bus 8:17.*¥430/).click();
@@ -136,7 +137,7 @@ test("fares: each ride's, the total when all are known, and never a guess", asyn
 
 for (const [next, words] of [
   [NEXT_TRAIN, "If you miss it: Oedo Line at 8:37, arriving 8:47"],
-  [undefined, "If you miss it, there is no later one tonight"],
+  [undefined, "If you miss it, no later one leaves from this spot tonight"],
 ] as const) {
   test(`a change says "${words}"`, async ({ app }) => {
     await app.api.answer("/rides", rideDetails(EVENTFUL, next));

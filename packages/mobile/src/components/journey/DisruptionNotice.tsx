@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button/Button";
 import { Notice } from "@/components/ui/notice/Notice";
 import { useLanguage } from "@/i18n/i18n";
-import type { Disruption } from "@/lib/journey/disruption";
+import { type Disruption, isLost } from "@/lib/journey/disruption";
 import { disruptionWords } from "@/lib/journey/disruptionWords";
 
 interface Props {
@@ -15,12 +15,11 @@ interface Props {
 
 export function DisruptionNotice({ disruption, announce, onSearchAgain }: Props): ReactNode {
   const { t } = useTranslation("trip");
-  const isCertain = disruption.kind === "cancelled" || disruption.kind === "stop_skipped";
   return (
     <Notice
       announce={announce}
       icon={TriangleAlert}
-      tone={isCertain ? "danger" : "tight"}
+      tone={isLost(disruption.kind) ? "danger" : "tight"}
       {...disruptionWords(disruption, useLanguage())}
     >
       <Button label={t("searchAgain")} onPress={onSearchAgain} />

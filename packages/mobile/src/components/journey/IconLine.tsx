@@ -9,19 +9,27 @@ import { type ColorName, SPACE } from "@/theme/tokens";
 interface Props {
   icon: LucideIcon;
   color?: ColorName;
+  /** The icon says what the words don't, so it stays at large text. */
+  keepsIcon?: boolean;
   spoken?: string;
   children: ReactNode;
 }
 
-/** An icon and the parts that flow after it. At large text they take the icon's column too. */
-export function IconLine({ icon, color = "secondary", spoken, children }: Props): ReactNode {
+/** An icon and the parts that flow after it. At large text the icon gives way to them. */
+export function IconLine({
+  icon,
+  color = "secondary",
+  keepsIcon,
+  spoken,
+  children,
+}: Props): ReactNode {
   const { stacked } = useTheme();
   const glyph = <Icon icon={icon} size={17} color={color} />;
   const line = (
     <View style={styles.line}>
       {!stacked && <View style={styles.icon}>{glyph}</View>}
       <View style={styles.flow}>
-        {stacked && glyph}
+        {stacked && keepsIcon && glyph}
         {children}
       </View>
     </View>

@@ -16,11 +16,12 @@ export function TimesFootnote({ options }: { options: readonly RouteOption[] }):
   const facts = [
     t(rides.some(({ live }) => live) ? "partlyLive" : "scheduled"),
     rides.some(({ fareYen }) => fareYen !== undefined) && t("fareNote"),
-    joinWords([...new Set(operators.map((names) => nameIn(names, language)))], "phrase", language),
   ];
+  const names = new Set(operators.map((operator) => nameIn(operator, language)));
   return (
     <Text variant="caption" color="secondary" center>
       {joinWords(facts, "fact", language)}
+      {names.size > 0 && `\n${joinWords([...names], "phrase", language)}`}
     </Text>
   );
 }

@@ -20,7 +20,8 @@ interface Props {
 /** Stands in for an answer that has not come: a spinner, or why not and what to do. */
 export function Unanswered({ error, words, onRetry }: Props): ReactNode {
   const { t } = useTranslation(["results", "common"]);
-  if (!error) return <Spinner label={words?.waiting ?? t("searching")} />;
+  // At large text the screen scrolls, and a keyboard needs something in it to scroll from.
+  if (!error) return <Spinner tabIndex={0} label={words?.waiting ?? t("searching")} />;
   if (error instanceof NoPositionError) {
     return <LocationNotice problem={error.problem} onRetry={onRetry} />;
   }

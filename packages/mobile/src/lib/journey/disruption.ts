@@ -14,6 +14,11 @@ export interface Disruption {
   ride: Leg;
 }
 
+/** The ride certainly can't be taken, as against one that is only at risk. */
+export function isLost(kind: RideStatus["status"] | Disruption["kind"] | undefined): boolean {
+  return kind === "cancelled" || kind === "stop_skipped";
+}
+
 /**
  * What most stands in the way of the rest of a journey: a ride that is lost, or else a change that
  * a delay has made too short. `option` has had `statuses` applied.
@@ -56,7 +61,7 @@ export function latestStatuses(
 ): RideStatus[] {
   return fresh.map((status) => {
     const before = known.find(({ rideId }) => rideId === status.rideId);
-    const wasLost = before?.status === "cancelled" || before?.status === "stop_skipped";
+    const wasLost = before !== undefined && isLost(before.status);
     return wasLost && status.status === "running" && !status.live ? before : status;
   });
 }

@@ -1,6 +1,13 @@
 import { expect, test } from "vitest";
 import { at, byBusAndTrain, iso, MARKET, POLES } from "../../../test/routeOptions";
-import { durationWords, headsignWords, metreWords, rideWords, stationWords } from "./legWords";
+import {
+  durationWords,
+  headsignWords,
+  metreWords,
+  rideWords,
+  stationWords,
+  wholeWalkWords,
+} from "./legWords";
 
 const [, bus, , train] = byBusAndTrain(at("8:17")).legs;
 
@@ -53,6 +60,9 @@ test("live times say late, early or on time, and scheduled ones nothing", () => 
 test("an estimated distance claims no precision, and a long way is told in hours", () => {
   expect([metreWords(243, "ja"), metreWords(243, "ja", true)]).toEqual(["243m", "約250m"]);
   expect([durationWords(59, "ja"), durationWords(124, "ja")]).toEqual(["59分", "2時間4分"]);
+  expect(durationWords(60, "ja")).toBe("1時間");
+  const walk = { distanceM: 116, minutes: 2, alongStreets: false };
+  expect(wholeWalkWords(walk, "ja")).toContain("約2分（120m）");
 });
 
 test("a station is called a station once", () => {

@@ -62,33 +62,37 @@ export function minuteWords(count: number, language: Language, isEstimated = fal
 }
 
 export function durationWords(totalMin: number, language: Language): string {
-  if (totalMin < 60) return minuteWords(totalMin, language).text;
-  return i18n.getFixedT(language, "leg")("hours", {
-    hours: Math.floor(totalMin / 60),
-    minutes: minuteWords(totalMin % 60, language).text,
-  });
+  const hours = Math.floor(totalMin / 60);
+  const minutes = minuteWords(totalMin % 60, language).text;
+  if (hours === 0) return minutes;
+  const t = i18n.getFixedT(language, "leg");
+  return totalMin % 60 === 0 ? t("wholeHours", { hours }) : t("hours", { hours, minutes });
 }
 
 export function metreWords(metres: number, language: Language, isEstimated = false): string {
   const t = i18n.getFixedT(language, "leg");
   if (!isEstimated) return t("metres", { metres });
-  return t("about", { amount: t("metres", { metres: Math.ceil(metres / 10) * 10 }) });
+  return t("about", { amount: t("metres", { metres: roughly(metres) }) });
 }
 
 export function wholeWalkWords(walk: NonNullable<RoutesReply["walk"]>, language: Language): string {
   return i18n.getFixedT(language, "results")("walkInstead", {
     minutes: minuteWords(walk.minutes, language, !walk.alongStreets).text,
-    distance: metreWords(walk.distanceM, language),
+    distance: metreWords(walk.alongStreets ? walk.distanceM : roughly(walk.distanceM), language),
   });
 }
 
-/** Joins the parts that are there, with the punctuation of the language. */
+/** Joins the parts that are there, with the punctuation of the language. Prose brings its own. */
 export function joinWords(
   parts: readonly (string | false | undefined)[],
-  separator: "phrase" | "sentence" | "fact",
+  separator: "phrase" | "sentence" | "prose" | "fact",
   language: Language,
 ): string {
   return parts.filter(Boolean).join(i18n.getFixedT(language, "leg")(`separator.${separator}`));
+}
+
+function roughly(metres: number): number {
+  return Math.ceil(metres / 10) * 10;
 }
 
 function bayWords({ mode, from }: Leg, language: Language): string | undefined {

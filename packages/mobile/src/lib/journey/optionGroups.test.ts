@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { at, byBus } from "../../../test/routeOptions";
-import { groupOptions, type JudgedOption, listedOptions } from "./optionGroups";
+import { at, byBus, byBusAndTrain } from "../../../test/routeOptions";
+import { groupOptions, type JudgedOption, listedOptions, optionToTake } from "./optionGroups";
 import { LEAVE_NOW, type SearchTime } from "./searchTime";
 
 const options = [
@@ -40,6 +40,20 @@ test("arrive-by and the last bus list the latest start first", () => {
   expect(listAt(at("7:00"), { kind: "arriveBy", at: at("8:45") })).toEqual(latestFirst);
   expect(listAt(at("7:00"), { kind: "lastBus" })).toEqual(latestFirst);
 });
+
+test.each([
+  ["8:17", "8:49", "the direct bus"],
+  ["8:17", "8:50", "the change"],
+  ["8:12", "8:45", "the direct bus"],
+  ["8:11", "8:45", "the change"],
+])(
+  "beside a change from 8:17 to 8:44, with a direct bus from %s to %s, take %s",
+  (depart, arrive, way) => {
+    const both = [byBus(at(depart), at(arrive)), byBusAndTrain(at("8:17"))];
+    const taken = optionToTake(groupOptions(both, LEAVE_NOW, at("8:00"), 3))?.option;
+    expect(taken).toBe(both[way === "the direct bus" ? 0 : 1]);
+  },
+);
 
 test("a time in the past lists its buses as missed, but never beside one that can be caught", () => {
   const time = { kind: "leaveAt", at: at("8:00") } as const;

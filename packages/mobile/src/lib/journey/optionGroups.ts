@@ -4,10 +4,15 @@ import {
   type Comfort,
   comfortOf,
   type Instant,
+  MINUTE_MS,
   type RouteOption,
   slackMinutes,
 } from "@sorosoro/contract";
-import { listsLatestFirst, type SearchTime } from "./searchTime";
+import { minutesBetween, ridesOf } from "./rides";
+import { leaveAt, listsLatestFirst, type SearchTime } from "./searchTime";
+
+/** A change must gain more than this at one end of the journey or the other. */
+const WORTH_A_CHANGE_MIN = 5;
 
 export type JudgedOption = { option: RouteOption; comfort: Comfort; slackMin: number };
 export type OptionGroups = Record<Comfort, JudgedOption[]>;
@@ -30,6 +35,24 @@ export function groupOptions(
     groups[comfort].push({ option, comfort, slackMin });
   }
   return groups;
+}
+
+/** The first recommended option, unless one with fewer rides is all but as quick. */
+export function optionToTake({ recommended }: OptionGroups): JudgedOption | undefined {
+  const first = recommended.at(0)?.option;
+  if (!first) return undefined;
+  return recommended
+    .filter(
+      ({ option }) =>
+        minutesBetween(option.leaveBy, first.leaveBy) <= WORTH_A_CHANGE_MIN &&
+        minutesBetween(first.arrive, option.arrive) <= WORTH_A_CHANGE_MIN,
+    )
+    .sort((a, b) => ridesOf(a.option).length - ridesOf(b.option).length)[0];
+}
+
+/** The search that goes on from where these options end. */
+export function timeAfter(options: readonly RouteOption[]): SearchTime {
+  return leaveAt(Math.max(...options.map(({ leaveBy }) => Date.parse(leaveBy))) + MINUTE_MS);
 }
 
 export function areAllMissed({ recommended, tight, missed }: OptionGroups): boolean {

@@ -43,5 +43,5 @@ export function expectedDeparture(option: RouteOption): Instant {
 
 /** True when the way to the first stop is a straight-line estimate. */
 export function isWalkEstimated({ legs: [first] }: RouteOption): boolean {
-  return first.mode === "walk" && first.alongStreets === false;
+  return first.mode === "walk" && first.alongStreets === false && first.distanceM !== 0;
 }

@@ -1,13 +1,17 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from "react-native";
 import { useTheme } from "@/theme/ThemeProvider";
 import { SPACE } from "@/theme/tokens";
 import { Text } from "../text/Text";
 
-export function Spinner({ label }: { label: string }): ReactNode {
+interface Props extends Pick<ViewProps, "tabIndex"> {
+  label: string;
+}
+
+export function Spinner({ label, ...props }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <View accessible role="progressbar" aria-label={label} style={styles.spinner}>
+    <View accessible role="progressbar" aria-label={label} {...props} style={styles.spinner}>
       <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       <Text color="secondary" center>
         {label}

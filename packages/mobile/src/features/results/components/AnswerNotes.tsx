@@ -1,3 +1,4 @@
+import ClockAlert from "lucide-react-native/icons/clock-alert";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import Footprints from "lucide-react-native/icons/footprints";
 import Locate from "lucide-react-native/icons/locate";
@@ -60,6 +61,9 @@ export function AnswerNotes({ search, answer, error, onRetry }: Props): ReactNod
             destination: endpointName(search.onward.destination).text,
           })}
         />
+      )}
+      {search.onward && search.time.kind === "arriveBy" && (
+        <Note icon={ClockAlert} tone="tight" text={t("allowForTrain")} />
       )}
       {walk && options.length > 0 && (
         <Note icon={Footprints} tone="primary" text={wholeWalkWords(walk, language)} />

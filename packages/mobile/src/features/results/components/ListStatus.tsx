@@ -1,24 +1,22 @@
-import { MINUTE_MS } from "@sorosoro/contract";
 import { useIsFocused } from "expo-router";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button/Button";
 import { Notice } from "@/components/ui/notice/Notice";
-import { SwitchRow } from "@/components/ui/switch-row/SwitchRow";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLanguage } from "@/i18n/i18n";
 import { minuteWords } from "@/lib/journey/legWords";
-import { areAllMissed, type OptionGroups } from "@/lib/journey/optionGroups";
-import { LEAVE_NOW, leaveAt, type SearchTime } from "@/lib/journey/searchTime";
-import { changeSettings, useSettings } from "@/store/settingsStore";
+import { areAllMissed, type OptionGroups, timeAfter } from "@/lib/journey/optionGroups";
+import { LEAVE_NOW, type SearchTime } from "@/lib/journey/searchTime";
+import { useSettings } from "@/store/settingsStore";
 
 interface Props {
   groups: OptionGroups;
   onSearchAt: (time: SearchTime) => void;
 }
 
-/** The switch for tight connections, and a way on when no option can be recommended. */
+/** Announces the list, and offers a way on when no option in it can be recommended. */
 export function ListStatus({ groups, onSearchAt }: Props): ReactNode {
   const { t } = useTranslation("results");
   const language = useLanguage();
@@ -31,11 +29,6 @@ export function ListStatus({ groups, onSearchAt }: Props): ReactNode {
   const [found] = useState(groups.recommended.length + (showTight ? count : 0));
   useAnnouncement(found > 0 ? t("found", { count: found }) : undefined);
 
-  function searchLater(): void {
-    const lastLeaveBy = Math.max(...groups.tight.map(({ option }) => Date.parse(option.leaveBy)));
-    onSearchAt(leaveAt(lastLeaveBy + MINUTE_MS));
-  }
-
   if (areAllMissed(groups)) {
     return (
       <Notice announce={isInFront} icon={ClockAlert} tone="tight" title={t("allMissed.title")}>
@@ -43,24 +36,26 @@ export function ListStatus({ groups, onSearchAt }: Props): ReactNode {
       </Notice>
     );
   }
+  if (groups.recommended.length > 0 || showTight) return null;
+
+  const hidden = groups.tight.map(({ option }) => option);
+  const hidesLastBus = hidden.some(({ isLast }) => isLast);
+  const minutes = minuteWords(marginMin, language).text;
   return (
-    <>
-      <SwitchRow
-        label={count > 0 ? t("showTightCount", { count }) : t("showTight")}
-        value={showTight}
-        onChange={(value) => changeSettings({ showTight: value })}
-      />
-      {groups.recommended.length === 0 && !showTight && (
-        <Notice
-          announce={isInFront}
-          icon={ClockAlert}
-          tone="tight"
-          title={t("allTight.title", { count })}
-          body={t("allTight.body", { minutes: minuteWords(marginMin, language).text })}
-        >
-          <Button variant="secondary" label={t("allTight.later")} onPress={searchLater} />
-        </Notice>
+    <Notice
+      announce={isInFront}
+      icon={ClockAlert}
+      tone="tight"
+      title={t("allTight.title", { count })}
+      body={hidesLastBus ? t("allTight.last") : t("allTight.body", { minutes })}
+    >
+      {!hidesLastBus && (
+        <Button
+          variant="secondary"
+          label={t("later")}
+          onPress={() => onSearchAt(timeAfter(hidden))}
+        />
       )}
-    </>
+    </Notice>
   );
 }

@@ -18,11 +18,11 @@ import { clockTime, dayAndTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import { wholeWalkWords } from "@/lib/journey/legWords";
 import type { Answer, Search } from "@/lib/journey/search";
-import { leaveAt, type SearchTime } from "@/lib/journey/searchTime";
+import { LEAVE_NOW, leaveAt, type SearchTime } from "@/lib/journey/searchTime";
 import { openInMapApp } from "@/services/handoff/openInMapApp";
 import { useSettings } from "@/store/settingsStore";
 import { useTheme } from "@/theme/ThemeProvider";
-import { emptyReason, nearestBusWords } from "../lib/emptyReason";
+import { emptyReason, isMissed, nearestBusWords } from "../lib/emptyReason";
 import { StationChoices } from "./StationChoices";
 
 const ICONS: Record<EmptyReason, LucideIcon> = {
@@ -43,21 +43,23 @@ interface Props {
 
 /** An empty list: the true reason, and what the rider can do next. */
 export function NoBuses({ search, answer, now, onSearchAt }: Props): ReactNode {
-  const { t } = useTranslation("results", { keyPrefix: "empty" });
+  const { t } = useTranslation("results");
   const language = useLanguage();
   const marginMin = useSettings((settings) => settings.marginMin);
   const { stacked } = useTheme();
 
   const { reason, nextOption, booking, walk, stations = [] } = answer.reply;
   const phone = booking?.phone;
+  const why = emptyReason(answer.reply, search.time, now, language);
 
   return (
     <>
       <Notice
         announce
         icon={ICONS[reason ?? "no_stops"]}
-        title={t("title")}
-        body={emptyReason(answer.reply, search.time, now, language)}
+        title={t("empty.title")}
+        body={why}
+        spoken={why}
       >
         {nextOption && (
           <Text center={!stacked}>
@@ -69,13 +71,20 @@ export function NoBuses({ search, answer, now, onSearchAt }: Props): ReactNode {
         )}
         {walk && <Text center={!stacked}>{wholeWalkWords(walk, language)}</Text>}
         <LinkButton
-          label={t("openMapApp")}
+          label={t("empty.openMapApp")}
           open={() => openInMapApp(answer.from, search.onward?.point ?? answer.to)}
         />
-        {nextOption && (
+        {nextOption && isMissed(nextOption, now) && (
           <Button
             variant="secondary"
-            label={t("seeBuses", { time: clockTime(nextOption.busDepart) })}
+            label={t("allMissed.searchNow")}
+            onPress={() => onSearchAt(LEAVE_NOW)}
+          />
+        )}
+        {nextOption && !isMissed(nextOption, now) && (
+          <Button
+            variant="secondary"
+            label={t("empty.seeBuses", { time: clockTime(nextOption.busDepart) })}
             onPress={() =>
               onSearchAt(leaveAt(setOffTime(Date.parse(nextOption.leaveBy), marginMin)))
             }
@@ -85,7 +94,7 @@ export function NoBuses({ search, answer, now, onSearchAt }: Props): ReactNode {
           <LinkButton
             variant="secondary"
             icon={Phone}
-            label={t("call", { phone })}
+            label={t("empty.call", { phone })}
             open={() => Linking.openURL(`tel:${phone.normalize("NFKC").replace(/[^\d+]/g, "")}`)}
           />
         ) : null}

@@ -2,6 +2,7 @@ import { type Instant, type RouteOption, setOffTime } from "@sorosoro/contract";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import BusFront from "lucide-react-native/icons/bus-front";
 import Footprints from "lucide-react-native/icons/footprints";
+import MapPin from "lucide-react-native/icons/map-pin";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -48,6 +49,8 @@ export const OptionRow = memo(function OptionRow({
   const ink = greyed ? "secondary" : "text";
   const { line, headsign, from, bay } = rideWords(firstRide(option), language);
   const walk = minuteWords(option.walkToStopMin, language, isWalkEstimated(option)).text;
+  const hasWalk = option.walkToStopMin > 0;
+  const walkKey = stacked ? "row.walkWithoutIcon" : "row.walk";
   const sign = joinWords([from.japanese, bay], "fact", language);
   const departs = clockTime(option.busDepart);
   const setOff = clockTime(setOffTime(Date.parse(option.leaveBy), marginMin));
@@ -80,9 +83,12 @@ export const OptionRow = memo(function OptionRow({
           <Badge {...verdicts[comfort]} />
         </View>
       </View>
-      <IconLine icon={Footprints} color={ink}>
+      <IconLine icon={hasWalk ? Footprints : MapPin} color={ink}>
         <Text color={ink}>
-          <Emphasis sentence={t("row.walk", { minutes: walk, stop: from.text })} strong={walk} />
+          <Emphasis
+            sentence={t(hasWalk ? walkKey : "row.noWalk", { minutes: walk, stop: from.text })}
+            strong={walk}
+          />
         </Text>
         {sign !== "" && (
           <Text variant="caption" color="secondary">
@@ -90,7 +96,7 @@ export const OptionRow = memo(function OptionRow({
           </Text>
         )}
       </IconLine>
-      <IconLine icon={BusFront} color={ink}>
+      <IconLine keepsIcon icon={BusFront} color={ink}>
         <LineChip line={line.text} greyed={greyed} />
         <Text color={ink}>
           <Emphasis sentence={t("row.departs", { time: departs })} strong={departs} />

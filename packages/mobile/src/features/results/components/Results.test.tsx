@@ -123,9 +123,10 @@ test("the time is picked with the phone's own picker, in Japan time", async () =
 });
 
 test("with no map app, the handoff opens its web page; with no browser, it says so", async () => {
-  replies["/routes"] = { coverage: "none" };
+  replies["/routes"] = { coverage: "ok", reason: "short_walk" };
   const openURL = jest.mocked(Linking.openURL).mockRejectedValue(new Error("No app"));
   await openResults();
+  expect(announce).toHaveBeenLastCalledWith("It’s close enough to walk.");
   await tap("Open in map app");
 
   const { apps, page } = handoffLinks(HOME, MARKET, Platform.OS);
@@ -146,7 +147,7 @@ test("a build with a key draws the way on Google's map, and moves it to a stop",
 
   fireEvent(map, "mapReady");
   expect(screen.UNSAFE_getAllByType(Polyline)).toHaveLength(5);
-  expect(screen.UNSAFE_getAllByType(Marker)).toHaveLength(5);
+  expect(screen.UNSAFE_getAllByType(Marker)).toHaveLength(6);
 
   await tap(/^Aoyama Gakuin/);
   expect(move.mock.lastCall?.[0].longitude).toBeCloseTo((HOME.lon + POLES.aoyama.lon) / 2, 6);

@@ -8,7 +8,7 @@ import { Unanswered } from "@/components/journey/Unanswered";
 import { Notice } from "@/components/ui/notice/Notice";
 import { Section } from "@/components/ui/section/Section";
 import { OptionRow } from "@/features/results/components/OptionRow";
-import { groupOptions } from "@/lib/journey/optionGroups";
+import { groupOptions, optionToTake } from "@/lib/journey/optionGroups";
 import type { Search } from "@/lib/journey/search";
 import { LEAVE_NOW } from "@/lib/journey/searchTime";
 import { openInMapApp } from "@/services/handoff/openInMapApp";
@@ -35,7 +35,7 @@ export function NextBus({ after, now }: Props): ReactNode {
 
   const { options, nextOption } = answer.reply;
   const groups = groupOptions(nextOption ? [nextOption] : options, LEAVE_NOW, now, marginMin);
-  const next = groups.recommended.at(0) ?? groups.tight.at(0);
+  const next = optionToTake(groups) ?? groups.tight.at(0);
   if (!next) {
     return (
       <Notice icon={Hourglass} title={t("nextBus.none")}>

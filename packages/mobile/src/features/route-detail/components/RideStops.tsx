@@ -1,16 +1,12 @@
 import type { RideDetail } from "@sorosoro/contract";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconLine } from "@/components/journey/IconLine";
 import { TwoScripts } from "@/components/journey/TwoScripts";
 import { Note } from "@/components/ui/note/Note";
 import { Spoken } from "@/components/ui/spoken/Spoken";
 import { Text } from "@/components/ui/text/Text";
-import { Touchable } from "@/components/ui/touchable/Touchable";
 import { clockTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import { joinWords } from "@/lib/journey/legWords";
@@ -24,29 +20,8 @@ interface Props {
   onRetry: () => void;
 }
 
-/** The stops between boarding and getting off, on request. */
-export function RideStops(props: Props): ReactNode {
-  const { t } = useTranslation("routeDetail");
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.toggle}>
-        <IconLine icon={isOpen ? ChevronUp : ChevronDown} color="primary">
-          <Text variant="caption" weight="bold" color="primary">
-            {t("allStops")}
-          </Text>
-        </IconLine>
-      </Touchable>
-      {isOpen && (
-        <View style={styles.list}>
-          <StopList {...props} />
-        </View>
-      )}
-    </>
-  );
-}
-
-function StopList({ stops, isLoading, onRetry }: Props): ReactNode {
+/** The stops between boarding and getting off. */
+export function RideStops({ stops, isLoading, onRetry }: Props): ReactNode {
   const { t } = useTranslation(["routeDetail", "common"]);
   const language = useLanguage();
   const { stacked } = useTheme();
@@ -82,7 +57,5 @@ function StopList({ stops, isLoading, onRetry }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toggle: { justifyContent: "center" },
-  list: { gap: 6, paddingBottom: SPACE.sm },
   stop: { flexDirection: "row", gap: SPACE.sm },
 });

@@ -18,14 +18,16 @@ import { Screen } from "@/components/ui/screen/Screen";
 import { Section } from "@/components/ui/section/Section";
 import { TrackButton } from "@/features/trip/components/TrackButton";
 import { useDoorName } from "@/hooks/useDoorName";
+import { useIsCrowded } from "@/hooks/useIsCrowded";
 import { dayAndTime } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import { isCurrentLocation } from "@/lib/endpoint";
-import { disruptionOf } from "@/lib/journey/disruption";
+import { disruptionOf, isLost } from "@/lib/journey/disruption";
 import { joinWords } from "@/lib/journey/legWords";
 import { expectedDeparture } from "@/lib/journey/rides";
 import { type Journey, showJourney, useJourney } from "@/store/journeyStore";
 import { useSettings } from "@/store/settingsStore";
+import { useTheme } from "@/theme/ThemeProvider";
 import { useLiveOption } from "../hooks/useLiveOption";
 import { useNowAtTurns } from "../hooks/useNowAtTurns";
 import { ContinueButton } from "./ContinueButton";
@@ -42,6 +44,8 @@ export function RouteDetailView(): ReactNode {
 function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
   const { t } = useTranslation(["routeDetail", "common", "leg", "map"]);
   const language = useLanguage();
+  const { stacked } = useTheme();
+  const isCrowded = useIsCrowded();
   const queryClient = useQueryClient();
   const { marginMin, walkSpeedMpm } = useSettings();
   const { origin, destination, onward } = journey.search;
@@ -52,8 +56,7 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
   const departs = expectedDeparture(option);
   const now = useNowAtTurns([setOffTime(leaveBy, marginMin), leaveBy, departs]);
   const disruption = disruptionOf(option, statuses, walkSpeedMpm, now);
-  const isLost = disruption?.kind === "cancelled" || disruption?.kind === "stop_skipped";
-  const canBeTaken = now < departs && !isLost;
+  const canBeTaken = now < departs && !isLost(disruption?.kind);
 
   function searchAgain(): void {
     outdateSearches(queryClient);
@@ -61,6 +64,9 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
   }
 
   const timeline = <Timeline option={option} origin={origin} destination={destination} />;
+  const trackButton = canBeTaken && (
+    <TrackButton {...journey.search} option={option} checkedAt={checkedAt} />
+  );
   const summary = [
     t("arrive", { time: dayAndTime(option.arrive, now, language) }),
     option.fareYen !== undefined && t("leg:fare", { yen: option.fareYen }),
@@ -70,6 +76,7 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
       title={title.text}
       spokenTitle={title.spoken}
       eyebrow={joinWords(summary, "fact", language)}
+      titleLast={isCrowded}
       actions={
         <IconButton
           icon={MapIcon}
@@ -77,16 +84,14 @@ function RouteDetail(journey: Journey & { option: RouteOption }): ReactNode {
           onPress={() => showJourney("/map", journey)}
         />
       }
-      footer={
-        canBeTaken && (
-          <TrackButton option={option} origin={origin} destination={destination} onward={onward} />
-        )
-      }
+      footer={!stacked && trackButton}
     >
       {disruption && (
         <DisruptionNotice announce disruption={disruption} onSearchAgain={searchAgain} />
       )}
-      {!isLost && <DepartureCard option={option} now={now} />}
+      {!isLost(disruption?.kind) && <DepartureCard option={option} now={now} />}
+      {/* A footer scrolls at large text, which would put this many screens down. */}
+      {stacked && trackButton}
       {!canBeTaken && <NextBus after={journey.search} now={now} />}
       {canBeTaken && option.isLast && <Note icon={Moon} tone="tight" text={t("isLast")} />}
       {journey.answer.isApproximate && (

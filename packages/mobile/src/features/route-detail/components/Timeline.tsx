@@ -11,7 +11,7 @@ import { useNow } from "@/hooks/useNow";
 import { calendarDate, otherDay } from "@/i18n/formatTime";
 import { useLanguage } from "@/i18n/i18n";
 import type { Endpoint } from "@/lib/endpoint";
-import { joinWords, metreWords, minuteWords } from "@/lib/journey/legWords";
+import { joinWords, metreWords, minuteWords, rideWords } from "@/lib/journey/legWords";
 import { type ShownName, shownName } from "@/lib/shownName";
 import { type TimelineStep, timelineSteps, type Way } from "../lib/timelineSteps";
 import { TimelineRide } from "./TimelineRide";
@@ -46,6 +46,7 @@ export function Timeline({ option, origin, destination }: Props): ReactNode {
           time={step.time}
           day={newDay(step.time, index === 0 ? now : steps[index - 1].time)}
           name={nameOf(step)}
+          bay={step.way?.kind === "ride" ? rideWords(step.way.leg, language).bay : undefined}
           rail={step.way && (step.way.kind === "ride" ? "solid" : "dotted")}
         >
           {step.way?.kind === "ride" ? (

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { TwoScripts } from "@/components/journey/TwoScripts";
+import { Badge } from "@/components/ui/badge/Badge";
 import { Spoken } from "@/components/ui/spoken/Spoken";
 import { Text } from "@/components/ui/text/Text";
 import { clockTime } from "@/i18n/formatTime";
@@ -23,12 +24,14 @@ interface Props {
   /** Given where the date changes. */
   day?: string;
   name: ShownName;
+  /** Where at this stop to board. */
+  bay?: string;
   /** The line down to the next place. */
   rail?: "solid" | "dotted";
   children: ReactNode;
 }
 
-export function TimelineRow({ time, day, name, rail, children }: Props): ReactNode {
+export function TimelineRow({ time, day, name, bay, rail, children }: Props): ReactNode {
   const language = useLanguage();
   const { colors, textScale, stacked } = useTheme();
   const styles = useStyles();
@@ -64,9 +67,12 @@ export function TimelineRow({ time, day, name, rail, children }: Props): ReactNo
         )}
       </View>
       <View style={[styles.content, rail && styles.spaced]}>
-        <Spoken as={joinWords([clockTime(time), day, name.spoken], "phrase", language)}>
+        <Spoken as={joinWords([clockTime(time), day, name.spoken, bay], "phrase", language)}>
           {stacked && <Text weight="heavy">{clockTime(time)}</Text>}
-          <TwoScripts name={name} weight="bold" />
+          <View style={styles.place}>
+            <TwoScripts name={name} weight="bold" />
+            {bay !== undefined && <Badge tone="neutral" label={bay} />}
+          </View>
           {day !== undefined && (
             <Text variant="caption" weight="bold" color="primary">
               {day}
@@ -88,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
   grow: { flex: 1 },
   node: { height: NODE, borderRadius: RADIUS.pill, borderWidth: 3, borderColor: colors.primary },
   lastNode: { backgroundColor: colors.primary },
+  place: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   content: { flex: 1, gap: 6 },
   spaced: { paddingBottom: SPACE.md },
 }));

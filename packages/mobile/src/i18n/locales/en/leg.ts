@@ -12,6 +12,7 @@ export const leg = {
   fare: "¥{{yen, number}}",
   metres: "{{metres, number}}\u00a0m",
   kilometres: "{{kilometres, number}}\u00a0km",
+  wholeHours: "{{hours}}\u00a0h",
   hours: "{{hours}}\u00a0h {{minutes}}",
   about: "about {{amount}}",
   live: {
@@ -22,5 +23,5 @@ export const leg = {
   alert: "Service alert",
   holidayUnconfirmed: "Holiday times not confirmed",
   signalDriver: "Signal the driver",
-  separator: { phrase: ", ", sentence: ". ", fact: " · " },
+  separator: { phrase: ", ", sentence: ". ", prose: " ", fact: " · " },
 } as const;

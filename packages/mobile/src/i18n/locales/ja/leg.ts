@@ -10,6 +10,7 @@ export const leg = {
   fare: "{{yen, number}}円",
   metres: "{{metres, number}}m",
   kilometres: "{{kilometres, number}}km",
+  wholeHours: "{{hours}}時間",
   hours: "{{hours}}時間{{minutes}}",
   about: "約{{amount}}",
   live: {
@@ -20,5 +21,5 @@ export const leg = {
   alert: "運行情報あり",
   holidayUnconfirmed: "祝日ダイヤ未確認",
   signalDriver: "運転手に合図して乗車",
-  separator: { phrase: "、", sentence: "。", fact: " · " },
+  separator: { phrase: "、", sentence: "。", prose: "", fact: " · " },
 };

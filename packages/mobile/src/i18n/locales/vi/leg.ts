@@ -10,6 +10,7 @@ export const leg = {
   fare: "{{yen, number}}\u00a0yên",
   metres: "{{metres, number}}\u00a0m",
   kilometres: "{{kilometres, number}}\u00a0km",
+  wholeHours: "{{hours}}\u00a0giờ",
   hours: "{{hours}}\u00a0giờ {{minutes}}",
   about: "khoảng {{amount}}",
   live: {
@@ -20,5 +21,5 @@ export const leg = {
   alert: "Có thông báo vận hành",
   holidayUnconfirmed: "Giờ ngày lễ chưa xác nhận",
   signalDriver: "Hãy vẫy tay để đón xe",
-  separator: { phrase: ", ", sentence: ". ", fact: " · " },
+  separator: { phrase: ", ", sentence: ". ", prose: " ", fact: " · " },
 };

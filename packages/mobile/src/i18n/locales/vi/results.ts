@@ -1,17 +1,19 @@
 export const results = {
   searching: "Đang tìm lộ trình…",
   failedBody: "Máy chủ không trả kết quả. Hãy thử lại sau giây lát.",
-  offlineBody: "Ứng dụng sẽ tự tìm ngay khi có mạng trở lại.",
+  offlineBody: "Ứng dụng sẽ tự tải ngay khi có mạng trở lại.",
   notUpdated: "{{failure}}. Đây là kết quả lúc {{time}}.",
+  options: "Tùy chọn tìm kiếm",
   refresh: "Làm mới",
   found_other: "Tìm thấy {{count}} lộ trình",
   updated: "Đã cập nhật kết quả",
   showTight: "Hiện các chuyến sát giờ",
   showTightCount: "Hiện các chuyến sát giờ ({{count}})",
+  later: "Xem các chuyến sau",
   walkInstead: "Đi bộ cả quãng đường mất {{minutes}} ({{distance}}).",
   scheduled: "Giờ theo lịch chạy",
   partlyLive: "Giờ theo lịch chạy, trừ chuyến có nhãn Trực tiếp",
-  fareNote: "Giá vé người lớn, trả tiền mặt",
+  fareNote: "Giá vé người lớn",
   row: {
     leaveBy: "Đi muộn nhất",
     arrive: "Đến nơi",
@@ -19,6 +21,8 @@ export const results = {
     tight: "Sát giờ · {{count}}\u00a0phút",
     missed: "Không kịp",
     walk: "{{minutes}} đến {{stop}}",
+    walkWithoutIcon: "Đi bộ {{minutes}} đến {{stop}}",
+    noWalk: "Lên xe tại {{stop}}",
     departs: "{{time}}",
     train: "+ tàu",
     direct: "Đi thẳng",
@@ -38,7 +42,7 @@ export const results = {
   allTight: {
     title_other: "Đang ẩn {{count}} chuyến sát giờ",
     body: "Khi đến trạm, bạn sẽ còn dư chưa tới {{minutes}}.",
-    later: "Xem các chuyến sau",
+    last: "Bạn phải đi ngay mới kịp chuyến cuối tối nay.",
   },
   allMissed: { title: "Không còn kịp các chuyến này", searchNow: "Tìm từ bây giờ" },
   empty: {
@@ -56,9 +60,11 @@ export const results = {
       lastBus: "Tối nay không còn chuyến nào đến đó.",
     },
     noConnection: "Gần đây có xe buýt, nhưng giờ này không có chuyến nào đến đó.",
+    noneInAWeek: "Không tìm thấy chuyến nào đến đó trong vòng một tuần.",
     nextBus: "Chuyến tiếp theo đến đó rời {{stop}} lúc {{time}}.",
     earlierBus: "Chuyến cuối còn kịp giờ rời {{stop}} lúc {{time}} và đến nơi lúc {{arrive}}.",
     lateBus: "Chuyến đầu tiên rời {{stop}} lúc {{time}}, nhưng {{arrive}} mới đến nơi.",
+    missedBus: "Giờ bạn không còn kịp chuyến này.",
     seeBuses: "Xem các chuyến từ {{time}}",
     booking: "Xe buýt gần đây cần đặt chỗ trước.",
     bookWith: "Xe buýt gần đây của {{operator}} cần đặt chỗ trước.",
@@ -70,5 +76,6 @@ export const results = {
   },
   onTheWay:
     "Hãy đi xe buýt đến {{station}}, rồi xem đường đến {{destination}} trên ứng dụng bản đồ.",
+  allowForTrain: "Đây là giờ đến ga. Hãy chọn giờ sớm hơn để còn thời gian đi tàu.",
   openFailed: "Không mở được trên thiết bị này.",
 };
