@@ -5,7 +5,7 @@ import { useRideDetails } from "@/api/useRideDetails";
 import { GoHome } from "@/components/navigation/GoHome";
 import { Card } from "@/components/ui/card/Card";
 import { ListCard } from "@/components/ui/card/ListCard";
-import { ChoicePill } from "@/components/ui/pill/Pill";
+import { ChoicePill } from "@/components/ui/choice-pill/ChoicePill";
 import { Screen } from "@/components/ui/screen/Screen";
 import { Section } from "@/components/ui/section/Section";
 import { Text } from "@/components/ui/text/Text";

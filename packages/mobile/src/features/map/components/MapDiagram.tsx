@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { G, Path, Polyline, Text } from "react-native-svg";
+import Svg, { G, Path, Polyline, Rect, Text } from "react-native-svg";
 import { MapMarkShape } from "@/services/map/MapMarkShape";
 import type { MapScene } from "@/services/map/mapScene";
 import { useTheme } from "@/theme/ThemeProvider";
-import { SPACE } from "@/theme/tokens";
+import { RADIUS, SPACE } from "@/theme/tokens";
 import { fitProjection, scaleBarMetres, type Size } from "../lib/projection";
 
 const MAX_SCALE_BAR = 100;
+/** Room for "500 m". */
+const SCALE_LABEL = 40;
 
 /** The scene to scale on squared paper, for a build with no street map. */
 export function MapDiagram(scene: MapScene): ReactNode {
@@ -59,6 +61,15 @@ function Drawing({ marks, ways, frame, selected, size }: MapScene & { size: Size
         );
       })}
       <G transform={`translate(${SPACE.lg} ${size.height - SPACE.lg})`}>
+        <Rect
+          x={-6}
+          y={-25}
+          width={Math.max(square, SCALE_LABEL) + 12}
+          height={31}
+          rx={RADIUS.chip}
+          fill={colors.card}
+          opacity={0.9}
+        />
         <Path d={`M0 -5V0H${square}V-5`} fill="none" stroke={colors.secondary} strokeWidth={2} />
         <Text y={-10} {...label}>
           {metres < 1000

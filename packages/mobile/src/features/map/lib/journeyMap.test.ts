@@ -37,16 +37,22 @@ test("a walk follows its path and a ride its shape; the rest are straight lines"
   expect(ways[0].points[1]).toEqual({ lat: 35.66, lon: 139.709 });
 });
 
-test("each boarding and the last stop are numbered, and framed with their walk", () => {
+test("the stops to get on and off at are numbered, and framed with their walk", () => {
   const { steps } = journeyMap(answer(), option);
 
   expect(steps).toMatchObject([
     { mark: { number: 1 }, action: "board", names: POLES.aoyama.names },
-    { mark: { number: 2 }, action: "board", names: POLES.roppongi.names },
-    { mark: { number: 3 }, action: "alight", names: POLES.tsukiji.names },
+    { mark: { number: 2 }, action: "alight", names: POLES.roppongiStop.names },
+    { mark: { number: 3 }, action: "board", names: POLES.roppongi.names },
+    { mark: { number: 4 }, action: "alight", names: POLES.tsukiji.names },
   ]);
   expect(steps[0].frame).toContainEqual({ lat: HOME.lat, lon: HOME.lon });
-  expect(steps[2].frame).toContainEqual({ lat: MARKET.lat, lon: MARKET.lon });
+  expect(steps[3].frame).toContainEqual({ lat: MARKET.lat, lon: MARKET.lon });
+});
+
+test("a change at one stop has one number", () => {
+  const { steps } = journeyMap(answer(), byBusAndTrain(at("8:17"), { to: POLES.roppongi }));
+  expect(steps.map(({ action }) => action)).toEqual(["board", "board", "alight"]);
 });
 
 test("a numbered stop is not listed again among the nearby ones", () => {

@@ -12,7 +12,7 @@ export interface MapView {
 }
 type MarkView = Required<MapView>;
 
-/** A stop that the rider must find: where each ride is boarded, and where the last one is left. */
+/** A stop that the rider must find: where a ride is boarded or left. A change on the spot is one. */
 export interface MapStep extends MarkView {
   action: "board" | "alight";
   names: Names;
@@ -64,10 +64,12 @@ export function mapWays(legs: readonly Leg[], rides: readonly RideDetail[]): Map
 /** Each step is framed with the walk to or from it, which is what a closer look is for. */
 function mapSteps(option: RouteOption): MapStep[] {
   const rides = ridesOf(option);
-  const calls = [
-    ...rides.map((ride) => ({ ride, action: "board", end: "from", side: -1 }) as const),
-    ...rides.slice(-1).map((ride) => ({ ride, action: "alight", end: "to", side: 1 }) as const),
-  ];
+  const calls = rides.flatMap((ride, index) => {
+    const board = { ride, action: "board", end: "from", side: -1 } as const;
+    const alight = { ride, action: "alight", end: "to", side: 1 } as const;
+    const next = rides.at(index + 1);
+    return next && legNames(next).from.ja === legNames(ride).to.ja ? [board] : [board, alight];
+  });
   return calls.flatMap(({ ride, action, end, side }, index): MapStep[] => {
     const pole = ride[end];
     if (!pole) return [];

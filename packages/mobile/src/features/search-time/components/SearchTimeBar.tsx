@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChoicePill } from "@/components/ui/pill/Pill";
+import { ChoicePill } from "@/components/ui/choice-pill/ChoicePill";
 import { clockTime } from "@/i18n/formatTime";
 import { LAST_BUS, LEAVE_NOW, type SearchTime } from "@/lib/journey/searchTime";
 import { SearchTimeSheet } from "./SearchTimeSheet";
