@@ -13,11 +13,11 @@ const MANIFEST = {
   engines,
 };
 
-/** Bundles the server and the data command with their dependencies: the folder needs only Node. */
-export async function buildServer(folder: string): Promise<void> {
+/** Bundles each entry with its dependencies, so that the folder needs only Node. */
+export async function bundle(entryPoints: Record<string, string>, folder: string): Promise<void> {
   await build({
     absWorkingDir: join(import.meta.dirname, ".."),
-    entryPoints: { server: "src/main.ts", data: "src/cli/data.ts" },
+    entryPoints,
     outdir: folder,
     bundle: true,
     platform: "node",
@@ -30,5 +30,9 @@ export async function buildServer(folder: string): Promise<void> {
     // The CommonJS dependencies reach Node's own modules through `require`.
     banner: { js: 'const require = (await import("node:module")).createRequire(import.meta.url);' },
   });
+}
+
+export async function buildServer(folder: string): Promise<void> {
+  await bundle({ server: "src/main.ts", data: "src/cli/data.ts" }, folder);
   await writeFile(join(folder, "package.json"), `${JSON.stringify(MANIFEST, null, 2)}\n`);
 }
