@@ -23,5 +23,5 @@ export const leg = {
   alert: "Service alert",
   holidayUnconfirmed: "Holiday times not confirmed",
   signalDriver: "Signal the driver",
-  separator: { phrase: ", ", sentence: ". ", prose: " ", fact: " · " },
+  separator: { phrase: ", ", sentence: ". ", prose: " ", fact: "\u00a0· " },
 } as const;

@@ -21,5 +21,5 @@ export const leg = {
   alert: "運行情報あり",
   holidayUnconfirmed: "祝日ダイヤ未確認",
   signalDriver: "運転手に合図して乗車",
-  separator: { phrase: "、", sentence: "。", prose: "", fact: " · " },
+  separator: { phrase: "、", sentence: "。", prose: "", fact: "\u00a0· " },
 };

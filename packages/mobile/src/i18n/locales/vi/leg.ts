@@ -21,5 +21,5 @@ export const leg = {
   alert: "Có thông báo vận hành",
   holidayUnconfirmed: "Giờ ngày lễ chưa xác nhận",
   signalDriver: "Hãy vẫy tay để đón xe",
-  separator: { phrase: ", ", sentence: ". ", prose: " ", fact: " · " },
+  separator: { phrase: ", ", sentence: ". ", prose: " ", fact: "\u00a0· " },
 };
