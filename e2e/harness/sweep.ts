@@ -64,6 +64,16 @@ async function show(page: Page, language: Language, textScale: number) {
   );
 }
 
+/** Chromium drops the change if a redraw reads the scheme first, so see that the app has followed. */
+async function showScheme(page: Page, colorScheme: "light" | "dark") {
+  await page.emulateMedia({ colorScheme });
+  await settle(page);
+  const ground = await page.evaluate(() =>
+    [...document.querySelectorAll("main")].map((main) => getComputedStyle(main).backgroundColor),
+  );
+  expect(ground.at(-1)).toMatch(colorScheme === "dark" ? /^rgb\(\d\d,/ : /^rgb\(2\d\d,/);
+}
+
 /** axe-core needs timers, so the page's clock must be running. */
 export async function sweep(page: Page, name: string) {
   const viewport = page.viewportSize() ?? SMALLEST_PHONE;
@@ -76,8 +86,7 @@ export async function sweep(page: Page, name: string) {
     for (const language of languageSchema.options) {
       await show(page, language, textScale);
       for (const colorScheme of schemes) {
-        await page.emulateMedia({ colorScheme });
-        await settle(page);
+        await showScheme(page, colorScheme);
         const label = [name, language, colorScheme, textScale === 1 ? "normal" : "large"].join("-");
         const faults = [
           ...(await page.evaluate(layoutFaults)),
@@ -91,7 +100,7 @@ export async function sweep(page: Page, name: string) {
     }
   }
 
-  await page.emulateMedia({ colorScheme: "light" });
+  await showScheme(page, "light");
   await page.setViewportSize(viewport);
   await show(page, shownLanguage, 1);
   await settle(page);
