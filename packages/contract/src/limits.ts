@@ -13,6 +13,8 @@ export const WINDOW_MIN = 90;
 /** First buses up to this far ahead are not listed, but hide worse journeys. */
 export const LOOKAHEAD_MIN = 150;
 export const HORIZON_MIN = 240;
+/** A change must gain more than this at one end of the journey or the other. */
+export const WORTH_A_CHANGE_MIN = 5;
 /** A walk all the way that is no longer than this is worth telling the rider about. */
 export const WALKABLE_MIN = 20;
 

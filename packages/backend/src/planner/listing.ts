@@ -1,9 +1,9 @@
+import { WORTH_A_CHANGE_MIN } from "@sorosoro/contract";
 import { byChoice } from "./boardings";
 import type { Journey, TimeWindow } from "./journey";
 import { NEVER, type Schedule } from "./network";
 
-/** A change must gain more than this at one end of the journey or the other. */
-const WORTH_A_CHANGE_S = 5 * 60;
+const WORTH_A_CHANGE_S = 60 * WORTH_A_CHANGE_MIN;
 
 function isRecommended({ boarding }: Journey): boolean {
   return boarding.rank === 0;

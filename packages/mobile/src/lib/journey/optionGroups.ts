@@ -7,12 +7,10 @@ import {
   MINUTE_MS,
   type RouteOption,
   slackMinutes,
+  WORTH_A_CHANGE_MIN,
 } from "@sorosoro/contract";
 import { minutesBetween, ridesOf } from "./rides";
 import { leaveAt, listsLatestFirst, type SearchTime } from "./searchTime";
-
-/** A change must gain more than this at one end of the journey or the other. */
-const WORTH_A_CHANGE_MIN = 5;
 
 export type JudgedOption = { option: RouteOption; comfort: Comfort; slackMin: number };
 export type OptionGroups = Record<Comfort, JudgedOption[]>;
