@@ -13,6 +13,7 @@ export interface Ends {
   /** Walking all the way. A long walk is costly to measure, so it is measured only if it matters. */
   directWalk: { atLeastMetres: number; measure(): number };
   walkSpeedMpm: number;
+  directOnly: boolean;
 }
 
 /** When a rider may travel, in the schedule's seconds. */

@@ -67,22 +67,23 @@ export class LowerBounds {
       return (pattern) => (schedule.hoursOf(pattern) & hours) !== 0;
     };
     this.clear();
-    const firstBuses = outlook.survey(ends, runsBefore(window.lookUntil));
-    if (firstBuses.length === 0) return;
-    if (ends.walkSpeedMpm !== this.walkSpeedMpm) this.timeChanges(ends.walkSpeedMpm);
-
     for (const { pole, metres } of ends.lastWalks) {
       last.alighted.add(pole, 60 * walkMinutes(metres, ends.walkSpeedMpm), ANY_ENDING);
     }
     goingThere.setToCallingAt(network, last.alighted.poles());
     this.rideBack(last, goingThere.sharedWith(goingThere).filter(runsBefore(window.arriveBy)));
-    this.timeLastRides(schedule, window);
+    const lastArrival = this.timeLastRides(schedule, window);
+    if (ends.directOnly || lastArrival < window.leaveFrom) return;
+
+    const firstBuses = outlook.survey(ends, runsBefore(Math.min(window.lookUntil, lastArrival)));
+    if (firstBuses.length === 0) return;
+    if (ends.walkSpeedMpm !== this.walkSpeedMpm) this.timeChanges(ends.walkSpeedMpm);
 
     // A ride with one change to come is the first or the second; one with two is the first.
     this.changeBack(last.waiting, lastButOne.alighted);
     goingThere.setToCallingAt(network, lastButOne.alighted.poles());
     const middle = goingThere.sharedWith(outlook.patterns);
-    this.rideBack(lastButOne, middle.filter(runsBefore(window.arriveBy)));
+    this.rideBack(lastButOne, middle.filter(runsBefore(lastArrival)));
 
     this.changeFrom(outlook.passed.keys(), lastButOne.waiting, lastButTwo.alighted);
     this.rideBack(lastButTwo, firstBuses);
@@ -107,10 +108,12 @@ export class LowerBounds {
     }
   }
 
-  private timeLastRides(schedule: Schedule, { leaveFrom, arriveBy }: TimeWindow): void {
+  /** Gives the last time in the window at which anyone can reach the door. */
+  private timeLastRides(schedule: Schedule, { leaveFrom, arriveBy }: TimeWindow): number {
     const { patternStart, callPole, callAlights } = this.network;
     const [{ alighted, patterns }] = this.stages;
     const { lastRides } = this;
+    let lastArrival = -NEVER;
     lastRides.reset(leaveFrom, arriveBy);
     patterns.forEach((pattern, index) => {
       const runs = schedule
@@ -121,11 +124,14 @@ export class LowerBounds {
         if (walk === NEVER || !callAlights[call]) continue;
         for (const { start, row, arrivals } of runs) {
           const door = start + arrivals[row + call] + walk;
-          if (door >= leaveFrom && door <= arriveBy) lastRides.add(door, bitOf(index));
+          if (door < leaveFrom || door > arriveBy) continue;
+          lastRides.add(door, bitOf(index));
+          lastArrival = Math.max(lastArrival, door);
         }
       }
     });
     lastRides.complete();
+    return lastArrival;
   }
 
   private changeBack(waiting: PoleProspects, alighted: PoleProspects): void {
@@ -162,8 +168,9 @@ export class LowerBounds {
   private rideBack(stage: Stage, patterns: readonly number[]): void {
     const { patternStart, callPole, callBoards, callAlights, paceArrives, paceLeaves } =
       this.network;
-    const { alighted, waiting, leaving } = stage;
-    const afterwards = alighted.seconds;
+    const { waiting } = stage;
+    const { seconds: afterwards, endings: endingsAfterwards } = stage.alighted;
+    const { seconds: leaving, endings: leavingEndings } = stage.leaving;
     const inOutlook = this.outlook.poles.values;
     const isLast = stage === this.stages[0];
     stage.patterns = patterns;
@@ -175,13 +182,13 @@ export class LowerBounds {
         const pole = callPole[call];
         if (door < NEVER && (isLast || inOutlook[pole] < NEVER) && callBoards[call]) {
           const seconds = door - paceLeaves[call];
-          leaving.seconds[call] = seconds;
-          leaving.endings[call] = endings;
+          leaving[call] = seconds;
+          leavingEndings[call] = endings;
           waiting.add(pole, seconds, endings);
         }
         if (afterwards[pole] < NEVER && callAlights[call]) {
           door = Math.min(door, paceArrives[call] + afterwards[pole]);
-          endings |= isLast ? bitOf(index) : alighted.endings[pole];
+          endings |= isLast ? bitOf(index) : endingsAfterwards[pole];
         }
       }
     }

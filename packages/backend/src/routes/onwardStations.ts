@@ -127,12 +127,9 @@ export function onwardStations(
 
   const places: Place[] = [];
   for (const station of candidates) {
-    // A tap searches for the station, so it is judged by that search's answer.
-    const { listed } = timetable.planner.plan(
-      headingFor(surroundings, station).ends,
-      schedule,
-      window,
-    );
+    // A tap searches for the station, so it is judged by the direct buses that such a search lists.
+    const toStation = { ...headingFor(surroundings, station).ends, directOnly: true };
+    const { listed } = timetable.planner.plan(toStation, schedule, window);
     const quickest = Math.min(...listed.map(({ arrive, boarding }) => arrive - boarding.leaveBy));
     if (quickest >= secondsToBeat(station)) continue;
     const { id, lat, lon, names, municipality } = station;

@@ -51,6 +51,7 @@ export function headingFor(start: Start, door: Point): Surroundings {
       measure: () => directWalk()?.metres ?? Infinity,
     },
     walkSpeedMpm,
+    directOnly: false,
   };
   return { search, timetable, live, origin, destination, ends, directWalk };
 }
