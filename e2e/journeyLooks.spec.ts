@@ -94,7 +94,7 @@ test.describe("abroad, with an approximate position", () => {
     await app.sweep("results-all-tight");
 
     await app.api.refuse("/routes", 503);
-    await page.clock.fastForward("05:30");
+    await app.skip("05:30");
     await expect(app.text("These are the results from 8:00")).toBeVisible();
     await app.sweep("results-all-missed");
 
@@ -111,12 +111,12 @@ test("the stations that a bus reaches, and the way to one", async ({ app }) => {
   await app.api.answer("/routes", { coverage: "ok", options: [THREE_BUSES[2]] });
   await app.button(/^Roppongi Station/).click();
   await rows(app).click();
-  await app.page.clock.fastForward("15:00");
+  await app.skip("15:00");
   await expect(app.text("Leave now")).toBeVisible();
   await app.sweep("route-to-station-leave-now");
 });
 
-test("route detail, with every remark, and after its bus", async ({ app, page }) => {
+test("route detail, with every remark, and after its bus", async ({ app }) => {
   await app.api.answer("/rides", rideDetails(EVENTFUL, NEXT_TRAIN));
   await openRoute(app, EVENTFUL);
   await app.button("Stops").first().click();
@@ -127,7 +127,7 @@ test("route detail, with every remark, and after its bus", async ({ app, page })
   await app.button("Close").click();
 
   await app.api.answer("/routes", { coverage: "ok", options: [byBus(at("8:47"), at("9:10"))] });
-  await page.clock.fastForward("21:00");
+  await app.skip("21:00");
   await expect(rows(app)).toHaveCount(1);
   await app.sweep("route-departed");
 });

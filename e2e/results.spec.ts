@@ -151,13 +151,13 @@ test("slack runs down with no request, until the list is five minutes old", asyn
   await openResults(app, { options: THREE_BUSES });
   await listedBuses(app).toEqual(["8:09", "8:20"]);
 
-  await page.clock.fastForward("01:30");
+  await app.skip("01:30");
   await listedBuses(app).toEqual(["8:20"]);
   await expect(page.getByRole("switch", { name: "Show tight connections (1)" })).toBeVisible();
   expect(searches(app)).toHaveLength(1);
 
   await app.api.answer("/routes", { coverage: "ok", options: [byBus(at("8:35"), at("8:59"))] });
-  await page.clock.fastForward("03:31");
+  await app.skip("03:31");
   await listedBuses(app).toEqual(["8:35"]);
   expect(searches(app)).toHaveLength(2);
 });
@@ -202,7 +202,7 @@ test.describe("on a touch screen", () => {
     const screen = await context.newCDPSession(page);
 
     await screen.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints });
-    await page.clock.fastForward("05:01");
+    await app.skip("05:01");
     await expect.poll(() => searches(app)).toHaveLength(2);
     await listedBuses(app).toEqual(["8:09", "8:20"]);
 
@@ -215,7 +215,7 @@ test("a refused search is not retried until the rider asks", async ({ app, page 
   await app.api.refuse("/routes", 400);
   await openResults(app);
   await expect(page.getByRole("alert")).toContainText("Search failed");
-  await page.clock.fastForward("11:00");
+  await app.skip("11:00");
   expect(searches(app)).toHaveLength(1);
 
   await app.button("Retry").click();
@@ -243,13 +243,13 @@ test("offline, it says so, searches once it can, and keeps the list it has", asy
   await listedBuses(app).toEqual(["8:20"]);
 });
 
-test("when every option is tight or gone, there is a way on", async ({ app, page }) => {
+test("when every option is tight or gone, there is a way on", async ({ app }) => {
   await openResults(app, { options: [THREE_BUSES[1]] }, { settings: { marginMin: 10 } });
   await expect(app.text("1 tight connection is hidden")).toBeVisible();
   await app.button("See later buses").click();
   await expect.poll(() => searches(app)[1]?.departAt).toBe(iso("8:05"));
 
-  await page.clock.fastForward("04:10");
+  await app.skip("04:10");
   await expect(rows(app)).toContainText("Too late");
   await app.api.answer("/routes", { coverage: "ok", options: [THREE_BUSES[2]] });
   await app.button("Search from now").click();

@@ -47,12 +47,12 @@ test("the countdown runs to Leave now, and then the next bus is offered", async 
   await expect(app.text("Set off now")).toBeVisible();
 
   await page.clock.resume();
-  await page.clock.fastForward("01:42");
+  await app.skip("01:42");
   await expect(page.getByRole("alert")).toHaveText("Leave now");
   await expect(app.button(TRACK)).toBeVisible();
 
   await app.api.answer("/routes", { coverage: "ok", options: [byBus(at("8:47"), at("9:10"))] });
-  await page.clock.fastForward("05:00");
+  await app.skip("05:00");
   await expect(page.getByRole("alert")).toHaveText("This bus has left");
   await expect(app.button(TRACK)).toBeHidden();
 
@@ -88,7 +88,6 @@ test("a ride has both scripts, its bay and remarks, and its stops on request", a
 
 test("live times: a late bus is marked, shows its alert, and leaves at its live time", async ({
   app,
-  page,
 }) => {
   await openResults(app, { options: [EVENTFUL] });
   await expect(rows(app)).toContainText("Live · 3 min late");
@@ -97,10 +96,10 @@ test("live times: a late bus is marked, shows its alert, and leaves at its live 
   await expect(app.text("Expected at 8:20, scheduled for 8:17")).toBeVisible();
   await expect(app.text("Diversion for roadworks")).toBeVisible();
 
-  await page.clock.fastForward("18:00");
+  await app.skip("18:00");
   await expect(app.text("The bus is expected at 8:20, but may catch up.")).toBeVisible();
   await expect(app.text("Live times are as of 8:00")).toBeVisible();
-  await page.clock.fastForward("02:00");
+  await app.skip("02:00");
   await expect(app.text("This bus has left")).toBeVisible();
 });
 
@@ -115,7 +114,7 @@ test("live times: a bus cancelled while the rider waits gives way to the next", 
     serverTime: iso("8:01"),
     rides: [{ rideId: option.legs[1].rideId, status: "cancelled" }],
   });
-  await page.clock.fastForward("01:00");
+  await app.skip("01:00");
 
   await expect(page.getByRole("alert")).toContainText(/cancelled/);
   await expect(app.button(/bus 8:47/)).toBeVisible();

@@ -45,6 +45,20 @@ function storedRecords({ controls, settings = {}, saved = {}, history = [] }: Sc
   };
 }
 
+declare global {
+  var openRequests: number;
+}
+
+function countOpenRequests() {
+  const { send } = XMLHttpRequest.prototype;
+  globalThis.openRequests = 0;
+  XMLHttpRequest.prototype.send = function (body) {
+    globalThis.openRequests++;
+    this.addEventListener("loadend", () => globalThis.openRequests--);
+    send.call(this, body);
+  };
+}
+
 export class App {
   constructor(
     readonly page: Page,
@@ -60,8 +74,23 @@ export class App {
         localStorage.setItem(`sorosoro.${name}`, JSON.stringify({ version: 1, state }));
       }
     }, storedRecords(scene));
+    await this.page.addInitScript(countOpenRequests);
     await this.page.goto(scene.path ?? "/");
     await expect(this.page.getByRole("heading").first()).toBeVisible();
+  }
+
+  /** Waits until the app has its replies. One still on its way would time out if the clock jumped. */
+  answered() {
+    return this.page.evaluate(async () => {
+      // An empty animation takes real frames, which the test's clock can't stop.
+      do await document.body.animate([], 50).finished;
+      while (globalThis.openRequests > 0);
+    });
+  }
+
+  async skip(time: string) {
+    await this.answered();
+    await this.page.clock.fastForward(time);
   }
 
   control(change: Partial<Controls>) {

@@ -36,6 +36,7 @@ export function report(app: App, rides: RideStatus[], aheadMs = 0) {
 }
 
 export async function waitUntil(app: App, time: string) {
+  await app.answered();
   await app.page.clock.fastForward(at(time) - (await phoneTime(app)));
 }
 
