@@ -1,4 +1,5 @@
 import pg from "pg";
+import { parseIntoClientConfig } from "pg-connection-string";
 import { Sequelize } from "sequelize";
 
 export type Database = Sequelize;
@@ -7,10 +8,21 @@ const CONNECT_TIMEOUT_MS = 10_000;
 
 /** Statements are never logged: those of a place search hold what the rider typed. */
 export function openDatabase(url: string, queryTimeoutMs?: number): Database {
-  return new Sequelize(url, {
+  // Given the address itself, Sequelize reads it with `url.parse`, which Node warns of.
+  const { host, port, database, user, password, ...options } = parseIntoClientConfig(url);
+  return new Sequelize({
+    host,
+    port,
+    database,
+    username: user,
+    password: password as string | undefined,
     dialect: "postgres",
     dialectModule: pg,
-    dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS, query_timeout: queryTimeoutMs },
+    dialectOptions: {
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      query_timeout: queryTimeoutMs,
+      ...options,
+    },
     logging: false,
     define: { timestamps: false, underscored: true },
   });
