@@ -1,7 +1,7 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
 import path from "node:path";
+import getPort from "get-port";
 import { expect, test } from "./harness/app";
 
 const SAMPLE_SERVER = path.join(import.meta.dirname, "../dev/server/sampleServer.ts");
@@ -9,21 +9,13 @@ const SAMPLE_SERVER = path.join(import.meta.dirname, "../dev/server/sampleServer
 let server: ChildProcess;
 let url: string;
 
-async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
-}
-
 async function readiness() {
   if (server.exitCode !== null) throw new Error("The sample server ended. Is PostgreSQL running?");
   return fetch(`${url}/readyz`).then(({ status }) => status, String);
 }
 
 test.beforeAll(async () => {
-  const port = await freePort();
+  const port = await getPort({ host: "127.0.0.1" });
   url = `http://127.0.0.1:${port}`;
   server = spawn(process.execPath, ["--import", "tsx", SAMPLE_SERVER], {
     env: { ...process.env, PORT: String(port) },

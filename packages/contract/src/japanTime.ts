@@ -9,6 +9,7 @@ dayjs.extend(utc);
 const JAPAN_OFFSET_MIN = 540;
 
 export const MINUTE_MS = 60_000;
+export const DAY_S = 86_400;
 export const DAY_MS = 86_400_000;
 const JAPAN_OFFSET_MS = JAPAN_OFFSET_MIN * MINUTE_MS;
 

@@ -99,6 +99,12 @@ export interface Pattern {
   shapePoints?: Int32Array;
 }
 
+export interface Trip {
+  pattern: Pattern;
+  /** An index into the pattern's trips. */
+  trip: number;
+}
+
 /** The days on which some trips run. */
 export interface Service {
   /** A bit for each day of the week from Sunday's, the lowest, between its first and last days. */

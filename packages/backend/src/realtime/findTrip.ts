@@ -1,15 +1,10 @@
 import { type Day, type Instant, japanDay, MINUTE_MS, startOfDay } from "@sorosoro/contract";
 import { remember } from "../core/remember";
-import type { Edition, LoadedEdition, Pattern } from "../feeds/edition";
+import type { Edition, LoadedEdition, Pattern, Trip } from "../feeds/edition";
 import { DATE, TIME } from "../feeds/gtfs/fieldValues";
 import { publishedTripId, tripEnd, tripIds } from "../feeds/tripDetails";
 import { type TripDescriptor, TripRelationship } from "./liveMessage";
 import { startTimesOf } from "./startTime";
-
-interface Trip {
-  pattern: Pattern;
-  trip: number;
-}
 
 /** One trip on one service day. */
 export interface TripRun extends Trip {

@@ -1,9 +1,9 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { type Instant, MINUTE_MS } from "@sorosoro/contract";
 import pLimit from "p-limit";
 import type { Database } from "../core/database";
 import { withoutSecrets } from "../core/download";
+import { pause } from "../core/pause";
 import type { LoadedEdition } from "../feeds/edition";
 import { readLiveUrls } from "../sources/repository";
 import { MAX_AGE_MS } from "./editionNews";
@@ -47,10 +47,6 @@ function refuseIfStale({ createdAt }: LiveMessage, now: Instant): void {
   const seconds = Math.round(Math.abs(now - createdAt) / 1000);
   if (now - createdAt > MAX_AGE_MS) throw new Error(`its message is ${seconds} s old`);
   if (createdAt - now > MAX_CLOCK_LEAD_MS) throw new Error(`its clock is ${seconds} s ahead`);
-}
-
-function pause(milliseconds: number, signal: AbortSignal): Promise<void> {
-  return sleep(milliseconds, undefined, { signal }).catch(() => undefined);
 }
 
 /** Reads every feed's GTFS-Realtime addresses on a schedule of its own, until stopped. */

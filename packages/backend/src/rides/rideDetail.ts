@@ -1,10 +1,10 @@
-import type { RideDetail } from "@sorosoro/contract";
+import { DAY_S, type RideDetail } from "@sorosoro/contract";
 import { encodePolyline } from "../core/polyline";
 import { rideShape } from "../feeds/rideShape";
 import { NEVER } from "../planner/network";
 import { departuresBeside } from "../stops/samePole";
 import { nightEndAfter } from "../timetable/nightEnd";
-import { arrivalAt, DAY_S, departureAt } from "../timetable/timedRun";
+import { arrivalAt, departureAt } from "../timetable/timedRun";
 import type { Timetable } from "../timetable/timetable";
 import { partsOf, poleAt, signsAt, stoppingCalls, type TimedRide } from "./timedRide";
 

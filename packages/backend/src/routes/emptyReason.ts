@@ -1,11 +1,17 @@
-import { formatDay, MAX_END_WALK_M, type RouteOption, type RoutesReply } from "@sorosoro/contract";
+import {
+  DAY_S,
+  formatDay,
+  MAX_END_WALK_M,
+  type RouteOption,
+  type RoutesReply,
+} from "@sorosoro/contract";
 import { Call, type Operator } from "../feeds/edition";
 import { listableBoardings } from "../planner/boardings";
 import type { Journey } from "../planner/journey";
 import { alightingsAfter, callsAt, positionOf } from "../planner/network";
 import { type Course, operatorOf } from "../timetable/courses";
 import type { DaySchedule } from "../timetable/daySchedule";
-import { DAY_S, departureAt, SCHEDULE_END_S } from "../timetable/timedRun";
+import { departureAt, SCHEDULE_END_S } from "../timetable/timedRun";
 import { asListed, firstWay, firstWayThisWeek, type Way } from "./laterWays";
 import { onwardStations, onwardStationsThisWeek } from "./onwardStations";
 import { optionWriter } from "./routeOption";

@@ -1,8 +1,8 @@
-import { HORIZON_MIN, MAX_END_WALK_M, walkMinutes } from "@sorosoro/contract";
+import { DAY_S, HORIZON_MIN, MAX_END_WALK_M, walkMinutes } from "@sorosoro/contract";
 import type { Boarding, Journey, TimeWindow } from "../planner/journey";
 import type { DaySchedule } from "../timetable/daySchedule";
 import { nightEndAfter } from "../timetable/nightEnd";
-import { DAY_S, SCHEDULE_END_S, scheduledArrival, tripAt } from "../timetable/timedRun";
+import { SCHEDULE_END_S, scheduledArrival, tripAt } from "../timetable/timedRun";
 import type { Surroundings } from "./surroundings";
 
 /** Later times are searched in steps that double from this, so that the usual early answer is cheap. */

@@ -1,4 +1,5 @@
 import {
+  DAY_S,
   estimatedWalkMetres,
   MAX_CHANGE_WALK_M,
   nameIn,
@@ -12,7 +13,7 @@ import { listableBoardings } from "../planner/boardings";
 import type { Boarding, TimeWindow } from "../planner/journey";
 import { alightingsAfter, callsAt } from "../planner/network";
 import type { DaySchedule } from "../timetable/daySchedule";
-import { arrivalAt, DAY_S, SCHEDULE_END_S } from "../timetable/timedRun";
+import { arrivalAt, SCHEDULE_END_S } from "../timetable/timedRun";
 import type { Timetable } from "../timetable/timetable";
 import { between, firstThisWeek, type RestOfDay } from "./laterWays";
 import { headingFor, type Surroundings } from "./surroundings";

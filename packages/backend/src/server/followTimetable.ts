@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
 import type { Database } from "../core/database";
 import { readDataRevision } from "../core/dataRevision";
+import { pause } from "../core/pause";
 import { loadTimetable } from "../timetable/loadTimetable";
 import type { Timetable } from "../timetable/timetable";
 
@@ -54,7 +54,7 @@ export function followTimetable(
       await attempt();
       // A sync commits feed after feed. Resting as long as a load took leaves time for searches.
       const rest = Math.min(Math.max(POLL_MS, performance.now() - start), MAX_REST_MS);
-      await sleep(rest, undefined, { signal }).catch(() => {});
+      await pause(rest, signal);
     }
   }
 

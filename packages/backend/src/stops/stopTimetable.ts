@@ -1,4 +1,5 @@
 import { formatDay, type StopTimetable } from "@sorosoro/contract";
+import { Numbering } from "../feeds/numbering";
 import type { Network } from "../planner/network";
 import { poleAt, signsAt, type TimedRide } from "../rides/timedRide";
 import { scheduledDeparture } from "../timetable/timedRun";
@@ -7,8 +8,7 @@ import { departuresBeside } from "./samePole";
 /** The scheduled departures of a ride's service day, at the pole where it is boarded. */
 export function stopTimetable(network: Network, ride: TimedRide): StopTimetable {
   const { serviceDay, holidayUnconfirmed } = ride.run;
-  const lines: StopTimetable["lines"] = [];
-  const lineNumbers = new Map<string, number>();
+  const lines = new Numbering<StopTimetable["lines"][number]>();
 
   const departures = departuresBeside(network, ride)
     .filter(({ run }) => run.serviceDay === serviceDay)
@@ -16,9 +16,7 @@ export function stopTimetable(network: Network, ride: TimedRide): StopTimetable 
     .sort((a, b) => a.time - b.time)
     .map(({ run, board, alight, time }) => {
       const signs = signsAt(run, board);
-      const key = JSON.stringify(signs);
-      const line = lineNumbers.get(key) ?? lines.push(signs) - 1;
-      lineNumbers.set(key, line);
+      const line = lines.indexOf(signs, JSON.stringify(signs));
       return { depart: ride.schedule.format(time), line, goesThere: alight !== undefined };
     });
 
@@ -29,7 +27,7 @@ export function stopTimetable(network: Network, ride: TimedRide): StopTimetable 
     bay,
     date,
     holidayUnconfirmed: holidayUnconfirmed || undefined,
-    lines,
+    lines: lines.values,
     departures,
   };
 }

@@ -1,4 +1,4 @@
-import { type Day, formatInstant, type Instant, startOfDay } from "@sorosoro/contract";
+import { type Day, DAY_S, formatInstant, type Instant, startOfDay } from "@sorosoro/contract";
 import { remember } from "../core/remember";
 import type { LoadedEdition } from "../feeds/edition";
 import { callsAt, HOURS, hoursBetween, type Schedule } from "../planner/network";
@@ -6,15 +6,7 @@ import { type LiveTimes, NO_LIVE_TIMES } from "../realtime/liveTimes";
 import { rulesAllow } from "./changeRules";
 import { DepartureBoards } from "./departureBoards";
 import type { JoinedFeeds } from "./joinFeeds";
-import {
-  arrivalAt,
-  DAY_S,
-  departureAt,
-  runsOf,
-  type ServiceDay,
-  type TimedRun,
-  tripAt,
-} from "./timedRun";
+import { arrivalAt, departureAt, runsOf, type ServiceDay, type TimedRun, tripAt } from "./timedRun";
 
 /** A trip may run into the second day after its own, and tomorrow's may start just after midnight. */
 const SERVICE_DAY_OFFSETS = [-2, -1, 0, 1];

@@ -1,4 +1,4 @@
-import { DAY_S } from "./timedRun";
+import { DAY_S } from "@sorosoro/contract";
 
 /** 4:00 is after the last night bus and before the first of the morning. */
 const NIGHT_ENDS_S = 4 * 3600;

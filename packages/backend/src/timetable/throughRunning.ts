@@ -1,14 +1,8 @@
 import { straightMetres } from "@sorosoro/contract";
 import { remember } from "../core/remember";
-import type { Edition, Pattern } from "../feeds/edition";
+import type { Edition, Pattern, Trip } from "../feeds/edition";
 import { tripEnd } from "../feeds/tripDetails";
 import { isSameStop, SAME_STOP_M } from "../stops/sameStop";
-
-export interface Trip {
-  pattern: Pattern;
-  /** An index into the pattern's trips. */
-  trip: number;
-}
 
 /** A vehicle that stands longer than this between trips is on a break, with nobody aboard. */
 const MAX_LAYOVER_S = 30 * 60;

@@ -1,12 +1,10 @@
-import { type Day, HORIZON_MIN } from "@sorosoro/contract";
-import type { DayServices } from "../feeds/edition";
+import { type Day, DAY_S, HORIZON_MIN } from "@sorosoro/contract";
+import type { DayServices, Trip } from "../feeds/edition";
 import { tripEnd } from "../feeds/tripDetails";
 import { NEVER, type Run } from "../planner/network";
 import type { LiveTimes, LiveTrip } from "../realtime/liveTimes";
 import type { Course } from "./courses";
-import type { Trip } from "./throughRunning";
 
-export const DAY_S = 86_400;
 /** A schedule reaches as far as a search made at the very end of its day does. */
 export const SCHEDULE_END_S: number = DAY_S + 60 * HORIZON_MIN;
 

@@ -7,7 +7,6 @@ export interface FieldType<Value> {
   parse(text: string): Value | undefined;
 }
 
-export const DAY_SECONDS = 86_400;
 const LAST_HOUR = 71;
 const LARGEST_INT32 = 2 ** 31 - 1;
 

@@ -1,6 +1,7 @@
+import { DAY_S } from "@sorosoro/contract";
 import { remember } from "../../core/remember";
 import type { FeedTables } from "./feedTables";
-import { DAY_SECONDS, FLAG, TIME, wholeNumber } from "./fieldValues";
+import { FLAG, TIME, wholeNumber } from "./fieldValues";
 import { checkLimit } from "./limits";
 import type { Records } from "./records";
 import type { Trip } from "./trips";
@@ -8,7 +9,7 @@ import type { Trip } from "./trips";
 /** By trip: each time at which it starts, and whether the vehicle keeps to that very time. */
 export type Frequencies = ReadonlyMap<Trip, ReadonlyMap<number, boolean>>;
 
-const HEADWAY = wholeNumber(1, DAY_SECONDS);
+const HEADWAY = wholeNumber(1, DAY_S);
 
 export async function readFrequencies(
   tables: FeedTables,

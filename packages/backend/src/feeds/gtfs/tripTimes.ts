@@ -1,6 +1,5 @@
-import { straightMetres } from "@sorosoro/contract";
+import { DAY_S, straightMetres } from "@sorosoro/contract";
 import { Call } from "../edition";
-import { DAY_SECONDS } from "./fieldValues";
 import { RowError } from "./rowError";
 import { BLANK, type StopTime } from "./stopTimes";
 
@@ -25,7 +24,7 @@ function carryOverMidnight(stopTimes: StopTime[]): void {
   let latest = 0;
   const next = (time: number, stopTime: StopTime): number => {
     if (time >= latest) return (latest = time);
-    const hop = time + DAY_SECONDS - latest;
+    const hop = time + DAY_S - latest;
     if (hop < 0 || hop > LONGEST_HOP_SECONDS) refuse(stopTime, "the trip's times go backwards");
     return (latest += hop);
   };

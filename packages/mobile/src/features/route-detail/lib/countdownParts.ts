@@ -1,3 +1,5 @@
+import { DAY_S } from "@sorosoro/contract";
+
 export type CountdownPart = { value: number; unit: "day" | "hour" | "minute" | "second" };
 
 /**
@@ -6,7 +8,7 @@ export type CountdownPart = { value: number; unit: "day" | "hour" | "minute" | "
  */
 export function countdownParts(remainingMs: number): CountdownPart[] {
   const seconds = Math.max(0, Math.ceil(remainingMs / 1000) - 1);
-  const day: CountdownPart = { value: Math.floor(seconds / 86_400), unit: "day" };
+  const day: CountdownPart = { value: Math.floor(seconds / DAY_S), unit: "day" };
   const hour: CountdownPart = { value: Math.floor(seconds / 3600) % 24, unit: "hour" };
   const minute: CountdownPart = { value: Math.floor(seconds / 60) % 60, unit: "minute" };
   if (day.value > 0) return [day, hour];
